@@ -1,0 +1,3 @@
+const failOnConsole = require('jest-fail-on-console');
+
+failOnConsole();
