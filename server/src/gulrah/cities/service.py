@@ -1,0 +1,53 @@
+import base64
+import secrets
+from collections.abc import Sequence
+from datetime import datetime, timedelta
+from zoneinfo import ZoneInfo
+
+from sqlalchemy import select
+
+from gulrah.cities.models import City
+from gulrah.cities.schemas import Bounds, CityConfig, CityRead
+from gulrah.errors import ApiError, ErrorCode, NotFoundError
+from gulrah.unit_of_work import UnitOfWork
+
+
+async def create_city(uow: UnitOfWork, *, config: CityConfig) -> City:
+    if await uow.session.get(City, config.id):
+        raise ApiError(ErrorCode.INVALID_INPUT, f"city {config.id!r} already exists")
+    secret = f"whsec_{base64.b64encode(secrets.token_bytes(32)).decode()}"
+    city = City(**config.model_dump(), authority_secret=secret)
+    uow.session.add(city)
+    await uow.session.flush()
+    return city
+
+
+async def update_city(uow: UnitOfWork, *, city_id: str, changes: dict[str, str | None]) -> City:
+    city = await get_city(uow, city_id=city_id)
+    config = CityConfig.model_validate(CityConfig.model_validate(city).model_dump() | changes)
+    for name, value in config:
+        setattr(city, name, value)
+    return city
+
+
+async def get_city(uow: UnitOfWork, *, city_id: str) -> City:
+    city = await uow.session.get(City, city_id)
+    if city is None:
+        raise NotFoundError(f"city {city_id!r}")
+    return city
+
+
+async def list_cities(uow: UnitOfWork) -> Sequence[City]:
+    return (await uow.session.scalars(select(City).order_by(City.name))).all()
+
+
+def build_city_read(city: City, now: datetime) -> CityRead:
+    utc_offset = now.astimezone(ZoneInfo(city.timezone)).utcoffset() or timedelta()
+    return CityRead(
+        id=city.id,
+        name=city.name,
+        emergency_number=city.emergency_number,
+        timezone=city.timezone,
+        utc_offset_s=int(utc_offset.total_seconds()),
+        bounds=None if city.min_lat is None else Bounds.model_validate(city),
+    )

@@ -1,0 +1,79 @@
+"""The connection pool and the declarative base of all models."""
+
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from datetime import datetime
+from enum import StrEnum
+from typing import Any, ClassVar
+
+import asyncpg
+from sqlalchemy import DateTime, Enum, MetaData, NullPool, Text, func, select
+from sqlalchemy.ext.asyncio import AsyncEngine, async_sessionmaker, create_async_engine
+from sqlalchemy.orm import DeclarativeBase
+
+from gulrah.clock import Clock, get_utc_now
+from gulrah.unit_of_work import UnitOfWork
+
+POOL_SIZE = 10
+CONNECT_TIMEOUT_S = 10
+
+
+class Base(DeclarativeBase):
+    metadata = MetaData(
+        naming_convention={
+            "pk": "pk_%(table_name)s",
+            "fk": "fk_%(table_name)s_%(column_0_N_name)s",
+            "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+            "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+            "ck": "ck_%(table_name)s_%(constraint_name)s",
+        }
+    )
+    type_annotation_map: ClassVar[dict[Any, Any]] = {
+        str: Text,
+        datetime: DateTime(timezone=True),
+        StrEnum: Enum(
+            StrEnum,
+            native_enum=False,
+            length=32,
+            values_callable=lambda members: [member.value for member in members],
+        ),
+    }
+
+
+def create_engine(url: str, **options: Any) -> AsyncEngine:
+    """Return an engine for a plain `postgresql://` URL, with libpq parameters such as sslmode."""
+    return create_async_engine(
+        "postgresql+asyncpg://",
+        async_creator=lambda: asyncpg.connect(url, timeout=CONNECT_TIMEOUT_S),
+        hide_parameters=True,  # Parameters hold phone numbers and coordinates.
+        **options,
+    )
+
+
+class Database:
+    def __init__(self, url: str, clock: Clock = get_utc_now) -> None:
+        self.url = url
+        self.clock = clock
+        self.engine = create_engine(url, pool_size=POOL_SIZE, max_overflow=0)
+        self._lock_engine = create_engine(url, poolclass=NullPool)
+        self._create_session = async_sessionmaker(self.engine, expire_on_commit=False)
+        # The pool does not serve its waiters in order, which starves some under load.
+        self._pool_semaphore = asyncio.Semaphore(POOL_SIZE)
+
+    @asynccontextmanager
+    async def begin(self) -> AsyncIterator[UnitOfWork]:
+        """Commit on success and roll back on error. Nesting can exhaust the pool and deadlock."""
+        async with self._pool_semaphore, self._create_session.begin() as session:
+            yield UnitOfWork(session=session, now=self.clock())
+
+    @asynccontextmanager
+    async def try_advisory_lock(self, name: str) -> AsyncIterator[bool]:
+        """Yield whether this caller holds the lock `name`, which all processes share."""
+        async with self._lock_engine.begin() as connection:
+            statement = select(func.pg_try_advisory_xact_lock(func.hashtextextended(name, 0)))
+            yield bool(await connection.scalar(statement))
+
+    async def close(self) -> None:
+        await self.engine.dispose()
+        await self._lock_engine.dispose()

@@ -1,0 +1,50 @@
+"""FastAPI dependencies that every router uses."""
+
+from collections.abc import AsyncIterator
+from typing import Annotated
+
+from fastapi import Depends, Request
+from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+
+from gulrah.auth.sessions import authenticate_session, decode_token
+from gulrah.context import AppContext
+from gulrah.errors import ApiError, ErrorCode
+from gulrah.unit_of_work import UnitOfWork
+from gulrah.users.models import User
+
+
+async def get_context(request: Request) -> AppContext:
+    context: AppContext = request.app.state.context
+    return context
+
+
+ContextDep = Annotated[AppContext, Depends(get_context)]
+
+
+async def begin_unit_of_work(context: ContextDep) -> AsyncIterator[UnitOfWork]:
+    async with context.begin() as uow:
+        yield uow
+
+
+# With the function scope the transaction commits before the response is sent.
+UnitOfWorkDep = Annotated[UnitOfWork, Depends(begin_unit_of_work, scope="function")]
+Credentials = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
+
+
+async def get_current_user(
+    context: ContextDep, uow: UnitOfWorkDep, credentials: Credentials
+) -> User:
+    if credentials is None:
+        raise ApiError(ErrorCode.UNAUTHORIZED, "the Authorization header has no bearer token")
+    session_id = decode_token(context.settings, credentials.credentials)
+    return await authenticate_session(uow, session_id=session_id)
+
+
+CurrentUser = Annotated[User, Depends(get_current_user)]
+
+
+async def get_client_address(request: Request) -> str:
+    return request.client.host if request.client else "unknown"
+
+
+ClientAddress = Annotated[str, Depends(get_client_address)]

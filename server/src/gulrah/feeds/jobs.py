@@ -1,0 +1,3 @@
+from gulrah.jobs import Job
+
+JOBS: list[Job] = []
