@@ -1,0 +1,36 @@
+import { useEffect, useRef, type RefObject } from 'react';
+import type MapView from 'react-native-maps';
+
+import { FIT_MARGIN } from './fit';
+import type { MapBounds } from './types';
+
+const EDGE_PADDING = {
+  top: FIT_MARGIN.vertical,
+  bottom: FIT_MARGIN.vertical,
+  left: FIT_MARGIN.horizontal,
+  right: FIT_MARGIN.horizontal,
+};
+
+/** Moves the camera when the values of `bounds` or `visibleHeight` change. Null leaves it alone. */
+export function useCameraFit(
+  mapRef: RefObject<MapView | null>,
+  bounds: MapBounds | null,
+  visibleHeight: number,
+): void {
+  const appliedFitRef = useRef<string | null>(null);
+
+  useEffect(() => {
+    const previousFit = appliedFitRef.current;
+    appliedFitRef.current = bounds && JSON.stringify({ bounds, visibleHeight });
+    if (bounds === null || appliedFitRef.current === previousFit) return;
+
+    const corners = [
+      { latitude: bounds.south, longitude: bounds.west },
+      { latitude: bounds.north, longitude: bounds.east },
+    ];
+    mapRef.current?.fitToCoordinates(corners, {
+      edgePadding: EDGE_PADDING,
+      animated: previousFit !== null,
+    });
+  }, [mapRef, bounds, visibleHeight]);
+}
