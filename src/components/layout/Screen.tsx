@@ -1,0 +1,71 @@
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+
+import { useBottomInset } from '@/hooks/useBottomInset';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
+import { colors } from '@/theme/colors';
+import { spacing } from '@/theme/metrics';
+
+interface ScreenProps extends PropsWithChildren {
+  /** Pinned above the content: a ScreenHeader or a StatusHeader. */
+  header?: ReactNode;
+  /** A tall StatusHeader that scrolls with the content, so that small phones keep room for it. */
+  hero?: ReactNode;
+  /** The main actions. Pinned below the content, except with large text. */
+  footer?: ReactNode;
+  /** With false, the children fill the screen unpadded: a MapArea and a MapPanel, or a FlatList. */
+  isScrollable?: boolean;
+}
+
+export function Screen({
+  header,
+  hero,
+  footer,
+  isScrollable = true,
+  children,
+}: ScreenProps): ReactElement {
+  const bottomInset = useBottomInset();
+  const isFooterScrolled = useHasLargeText() && isScrollable;
+  const footerView = footer ? (
+    <View style={[styles.footer, { paddingBottom: bottomInset + spacing.lg }]}>{footer}</View>
+  ) : null;
+
+  // Android draws edge to edge and no longer resizes the window, so both platforms need padding.
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      {header}
+      {isScrollable ? (
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scrolled}>
+          {hero}
+          <View
+            style={[
+              styles.content,
+              Boolean(hero) && styles.contentBelowHero,
+              !footer && { paddingBottom: bottomInset + spacing.gutter },
+            ]}
+          >
+            {children}
+          </View>
+          {isFooterScrolled && footerView}
+        </ScrollView>
+      ) : (
+        <View style={styles.fixed}>{children}</View>
+      )}
+      {!isFooterScrolled && footerView}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.surface.page },
+  scrolled: { flexGrow: 1 },
+  fixed: { flex: 1 },
+  content: {
+    flexGrow: 1,
+    gap: spacing.lg,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.sm,
+  },
+  contentBelowHero: { paddingTop: spacing.gutter },
+  footer: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingTop: spacing.md },
+});

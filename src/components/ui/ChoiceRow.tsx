@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+
+import { Row, type RowProps } from '@/components/ui/Row';
+import { SelectionMark } from '@/components/ui/SelectionMark';
+
+interface ChoiceRowProps extends Omit<RowProps, 'trailing' | 'role' | 'isChecked'> {
+  role?: 'radio' | 'checkbox';
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+export function ChoiceRow({
+  role = 'radio',
+  isSelected,
+  ...rowProps
+}: ChoiceRowProps): ReactElement {
+  return (
+    <Row
+      {...rowProps}
+      role={role}
+      isChecked={isSelected}
+      trailing={<SelectionMark role={role} isSelected={isSelected} />}
+    />
+  );
+}

@@ -1,0 +1,111 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View, type Role } from 'react-native';
+
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { IconTile } from '@/components/ui/IconTile';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
+import { colors } from '@/theme/colors';
+import { borderWidth, size, spacing } from '@/theme/metrics';
+
+export interface RowProps {
+  title: string;
+  subtitle?: string;
+  /** Shown in a tile at the start; `leading` takes any other element. */
+  icon?: IconName;
+  leading?: ReactNode;
+  /** Short secondary text at the end; `trailing` takes any other element. */
+  value?: string;
+  trailing?: ReactNode;
+  onPress?: () => void;
+  /** Defaults to true for a pressable row without `trailing`. */
+  hasChevron?: boolean;
+  /** Set to false outside a RowGroup. */
+  hasDivider?: boolean;
+  isDestructive?: boolean;
+  isDisabled?: boolean;
+  role?: Role;
+  isChecked?: boolean;
+  accessibilityLabel?: string;
+  testID?: string;
+}
+
+export function Row({
+  title,
+  subtitle,
+  icon,
+  leading,
+  value,
+  trailing,
+  onPress,
+  hasChevron = Boolean(onPress) && !trailing,
+  hasDivider = true,
+  isDestructive = false,
+  isDisabled = false,
+  role = 'button',
+  isChecked,
+  accessibilityLabel,
+  testID,
+}: RowProps): ReactElement {
+  const hasLargeText = useHasLargeText();
+  const rowStyle = [styles.row, hasDivider && styles.divider];
+
+  const content = (
+    <>
+      {icon ? <IconTile icon={icon} tone={isDestructive ? 'danger' : 'brand'} /> : leading}
+      <View style={[styles.body, hasLargeText && styles.stackedBody]}>
+        <View style={!hasLargeText && styles.texts}>
+          <Text color={isDestructive ? 'danger' : 'primary'}>{title}</Text>
+          {subtitle !== undefined && (
+            <Text variant="label" color="secondary">
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        {value !== undefined && (
+          <Text variant="label" color="secondary">
+            {value}
+          </Text>
+        )}
+        {trailing}
+      </View>
+      {hasChevron && <Icon name="chevron-forward" size="sm" color="secondary" />}
+    </>
+  );
+
+  if (!onPress) {
+    return (
+      <View testID={testID} style={rowStyle}>
+        {content}
+      </View>
+    );
+  }
+  return (
+    <Touchable
+      testID={testID}
+      role={role}
+      aria-label={accessibilityLabel}
+      aria-checked={isChecked}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={rowStyle}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: size.row,
+    paddingVertical: spacing.sm,
+  },
+  divider: { borderTopWidth: borderWidth.hairline, borderTopColor: colors.surface.border },
+  body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  stackedBody: { flexDirection: 'column', alignItems: 'flex-start' },
+  texts: { flex: 1 },
+});

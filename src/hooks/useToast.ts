@@ -1,0 +1,14 @@
+import { createContext, useContext } from 'react';
+
+export type ToastKind = 'success' | 'error';
+export type ShowToast = (message: string, kind?: ToastKind) => void;
+
+export const ToastContext = createContext<ShowToast | null>(null);
+
+export function useToast(): ShowToast {
+  const showToast = useContext(ToastContext);
+  if (!showToast) {
+    throw new Error('useToast requires a ToastProvider ancestor');
+  }
+  return showToast;
+}

@@ -1,0 +1,4 @@
+import type { auth as english } from '@/i18n/en/auth';
+import type { Translation } from '@/i18n/translation';
+
+export const auth: Translation<typeof english> = {};

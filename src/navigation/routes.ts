@@ -1,0 +1,44 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabParamList = {
+  Home: undefined;
+  Buses: undefined;
+  Contacts: undefined;
+  Ratings: undefined;
+  Settings: undefined;
+};
+
+/** A practice run shows the alert screens and sends nothing. */
+type AlertParams = { isPractice?: boolean } | undefined;
+
+export type RootStackParamList = {
+  Welcome: undefined;
+  VerifyCode: { phone: string; resendAfterS: number };
+  ProfileSetup: undefined;
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  AlertConfirm: AlertParams;
+  AlertActive: AlertParams;
+  IncomingAlert: { alertId: string };
+  StopDetail: { stopId: string };
+  Schedule: { routeId?: string; directionId?: number; stopId?: string } | undefined;
+  StartTrip: { stopId: string };
+  AddContact: undefined;
+  ContactMap: { userId: string };
+  RateLocation: undefined;
+  EditProfile: undefined;
+  Readiness: undefined;
+  Privacy: undefined;
+};
+
+export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  Name
+>;
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- React Navigation reads the routes from this merged interface.
+    interface RootParamList extends RootStackParamList {}
+  }
+}

@@ -1,0 +1,8 @@
+import type { ReactElement } from 'react';
+
+import { Screen } from '@/components/layout/Screen';
+import { ScreenHeader } from '@/components/layout/ScreenHeader';
+
+export function RateLocationScreen(): ReactElement {
+  return <Screen header={<ScreenHeader title="RateLocation" />} />;
+}
