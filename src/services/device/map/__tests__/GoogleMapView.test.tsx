@@ -3,7 +3,6 @@ import { mockFitToCoordinates } from 'react-native-maps';
 
 import { GoogleMapView } from '@/services/device/map/GoogleMapView';
 
-jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
 jest.mock('react-native-maps', () => {
   const { createElement, useImperativeHandle } = jest.requireActual('react');
   const { View } = jest.requireActual('react-native');
