@@ -1,0 +1,59 @@
+"""Reads shapes.txt and places each pattern's stops on its path."""
+
+from array import array
+from collections import defaultdict
+from collections.abc import Sequence
+
+import numpy as np
+
+from gulrah.feeds.polyline import Floats, Polyline
+from gulrah.feeds.schedule.archive import Column, FeedArchive
+from gulrah.feeds.schedule.records import StopRecord
+from gulrah.feeds.schedule.values import parse_id, parse_integer, parse_latitude, parse_longitude
+
+MAX_STOP_OFFSET_M = 200
+MAX_DISTANT_STOP_FRACTION = 0.2
+
+
+def read_shapes(archive: FeedArchive, shape_ids: set[str]) -> dict[str, Polyline]:
+    """Return the shapes in `shape_ids`. Shapes with the same points share one Polyline."""
+    values_by_shape_id: defaultdict[str, array[float]] = defaultdict(lambda: array("d"))
+    if archive.has_file("shapes.txt"):
+        columns = [
+            Column("shape_id", parse_id),
+            Column("shape_pt_sequence", parse_integer),
+            Column("shape_pt_lat", parse_latitude, is_memoized=False),
+            Column("shape_pt_lon", parse_longitude, is_memoized=False),
+        ]
+        for shape_id, sequence, lat, lng in archive.read_rows("shapes.txt", columns):
+            if shape_id in shape_ids:
+                values_by_shape_id[shape_id].extend((sequence, lat, lng))
+
+    shapes: dict[str, Polyline] = {}
+    shapes_by_points: dict[bytes, Polyline] = {}
+    for shape_id in sorted(shape_ids):
+        rows = np.array(values_by_shape_id.pop(shape_id, [])).reshape(-1, 3)
+        points = rows[rows[:, 0].argsort(kind="stable"), 1:]
+        points = points[np.diff(points, axis=0, prepend=np.nan).any(axis=1)]
+        if len(points) < 2:
+            archive.add_warning(
+                f"trips.txt: shape_id {shape_id!r} has no path in shapes.txt; "
+                "its trips use straight lines between stops"
+            )
+            continue
+        shapes[shape_id] = shapes_by_points.setdefault(points.tobytes(), Polyline(*points.T))
+    return shapes
+
+
+def build_path(stops: Sequence[StopRecord], shape: Polyline | None) -> tuple[Polyline, Floats]:
+    """Return the path and each stop's distance along it.
+
+    Without a shape, or with one that does not pass the stops in order, the path runs from stop
+    to stop.
+    """
+    stop_path = Polyline([stop.lat for stop in stops], [stop.lng for stop in stops])
+    if shape:
+        distances_m, offsets_m = shape.locate_stops(stop_path.lats, stop_path.lngs)
+        if np.mean(offsets_m > MAX_STOP_OFFSET_M) <= MAX_DISTANT_STOP_FRACTION:
+            return shape, distances_m
+    return stop_path, stop_path.point_distances_m

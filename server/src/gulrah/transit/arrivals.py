@@ -1,0 +1,127 @@
+"""The next arrivals at stops, from predictions where they are fresh and else from the schedule."""
+
+from collections.abc import Sequence
+from math import ceil
+
+from sqlalchemy import RowMapping, text
+
+from gulrah.transit.models import MAX_PREDICTION_AGE_S, NOT_SERVED_EPOCH
+from gulrah.transit.schemas import Arrival, ArrivalSource, StopArrivals, VehiclePosition
+from gulrah.unit_of_work import UnitOfWork
+
+# One statement reads one snapshot, so an import that commits meanwhile cannot mix two feeds.
+# The parameters in sub-selects are opaque to the planner, which then reuses one generic plan
+# instead of planning for longer than it executes. PostgreSQL arrays count from 1.
+ARRIVALS_QUERY = text(f"""
+WITH days AS MATERIALIZED (
+    SELECT origin_epoch, service_ids, end_epoch > :now AS is_today
+    FROM service_days
+    WHERE city_id = :city_id AND start_epoch <= :now
+        AND next_day_end_epoch > :now AND next_day_end_epoch < :now + 3 * 86400
+)
+SELECT
+    stops.stop_id, arrival.trip_id, arrival.start_epoch AS trip_start_epoch, arrival.eta_epoch,
+    arrival.scheduled_epoch, arrival.observed_epoch,
+    coalesce(arrival.vehicle_id, vehicle.vehicle_id) AS vehicle_id,
+    visit.stop_sequence, visit.route_id, visit.destination, visit.destination_translations,
+    route.short_name AS route_short_name,
+    vehicle.lat, vehicle.lng, vehicle.observed_epoch AS vehicle_epoch,
+    arrival.trip_id IS NOT NULL OR EXISTS (
+        SELECT FROM stop_visits visit
+        JOIN scheduled_trips trip USING (city_id, pattern_index)
+        JOIN days ON days.is_today AND trip.service_id = ANY(days.service_ids)
+        WHERE visit.city_id = :city_id AND visit.stop_id = stops.stop_id
+    ) AS has_service_today
+FROM stops
+LEFT JOIN LATERAL (
+    WITH predicted AS (
+        SELECT DISTINCT ON (trip_id, start_epoch, stop_index)
+            trip_id, start_epoch, pattern_index, stop_index, observed_epoch, vehicle_id,
+            start_epoch + departure_offsets_s[stop_index + 1] AS scheduled_epoch,
+            CASE
+                WHEN arrival_epochs[stop_index + 1] >= :now THEN arrival_epochs[stop_index + 1]
+                -- A bus last seen before the stop is due, even if it is slower than estimated.
+                WHEN source = 'vehicle_position'
+                    AND arrival_epochs[stop_index + 1] <> {NOT_SERVED_EPOCH} THEN :now
+                -- The bus is waiting at the stop, or has left it.
+                ELSE departure_epochs[stop_index + 1]
+            END AS eta_epoch
+        FROM stop_visits
+        JOIN predictions USING (city_id, pattern_index)
+        CROSS JOIN LATERAL (
+            SELECT departure_offsets_s FROM scheduled_trips
+            WHERE city_id = :city_id AND trip_id = predictions.trip_id LIMIT 1
+        ) trip
+        WHERE city_id = :city_id AND stop_id = stops.stop_id
+            AND abs(observed_epoch - :now) <= {MAX_PREDICTION_AGE_S}
+            AND arrival_epochs[stop_index + 1] IS NOT NULL
+        ORDER BY trip_id, start_epoch, stop_index, source
+    ), scheduled AS (
+        SELECT trip_id, start_epoch, pattern_index, stop_index, start_epoch + offset_s AS eta_epoch
+        FROM stop_visits visit
+        CROSS JOIN days
+        CROSS JOIN LATERAL (
+            SELECT
+                trip_id, days.origin_epoch + unnest(start_times_s) AS start_epoch,
+                departure_offsets_s[visit.stop_index + 1] AS offset_s
+            FROM scheduled_trips
+            WHERE city_id = :city_id AND pattern_index = visit.pattern_index
+                AND service_id = ANY(days.service_ids) AND end_time_s >= :now - days.origin_epoch
+        ) instance
+        WHERE city_id = :city_id AND stop_id = stops.stop_id
+    )
+    SELECT * FROM predicted WHERE eta_epoch >= :now
+    UNION ALL
+    SELECT trip_id, start_epoch, pattern_index, stop_index, NULL, NULL, eta_epoch, eta_epoch
+    FROM scheduled
+    WHERE eta_epoch >= :now AND (trip_id, start_epoch, stop_index) NOT IN (
+        SELECT trip_id, start_epoch, stop_index FROM predicted
+    )
+    ORDER BY eta_epoch, trip_id, stop_index
+    LIMIT (SELECT CAST(:limit AS integer))
+) arrival ON true
+LEFT JOIN stop_visits visit ON visit.city_id = :city_id AND visit.stop_id = stops.stop_id
+    AND visit.pattern_index = arrival.pattern_index AND visit.stop_index = arrival.stop_index
+LEFT JOIN routes route ON route.city_id = :city_id AND route.route_id = visit.route_id
+LEFT JOIN predictions vehicle ON vehicle.city_id = :city_id AND vehicle.trip_id = arrival.trip_id
+    AND vehicle.start_epoch = arrival.start_epoch AND vehicle.source = 'vehicle_position'
+    AND abs(vehicle.observed_epoch - :now) <= {MAX_PREDICTION_AGE_S}
+WHERE stops.city_id = :city_id
+    AND stops.stop_id = ANY(CAST((SELECT CAST(:stop_ids AS text[])) AS text[]))
+ORDER BY arrival.eta_epoch, arrival.trip_id, arrival.stop_index
+""")
+
+
+async def list_arrivals(
+    uow: UnitOfWork, *, city_id: str, stop_ids: Sequence[str], limit: int
+) -> list[StopArrivals]:
+    """Return up to `limit` arrivals per stop, in the order of `stop_ids`, without unknown stops."""
+    now_epoch = ceil(uow.now.timestamp())
+    connection = await uow.session.connection()
+    rows = await connection.execute(
+        ARRIVALS_QUERY, {"city_id": city_id, "stop_ids": stop_ids, "now": now_epoch, "limit": limit}
+    )
+    results: dict[str, StopArrivals] = {}
+    for row in rows.mappings():
+        stop_id = row["stop_id"]
+        if stop_id not in results:
+            results[stop_id] = StopArrivals(
+                city_id=city_id,
+                stop_id=stop_id,
+                computed_epoch=now_epoch,
+                has_service_today=row["has_service_today"],
+                arrivals=[],
+            )
+        if row["trip_id"] is not None:
+            results[stop_id].arrivals.append(_build_arrival(row))
+    return [results[stop_id] for stop_id in dict.fromkeys(stop_ids) if stop_id in results]
+
+
+def _build_arrival(row: RowMapping) -> Arrival:
+    source = ArrivalSource.SCHEDULED if row["observed_epoch"] is None else ArrivalSource.REALTIME
+    vehicle_position = None
+    if row["vehicle_epoch"] is not None:
+        vehicle_position = VehiclePosition(
+            lat=row["lat"], lng=row["lng"], observed_epoch=row["vehicle_epoch"]
+        )
+    return Arrival.model_validate({**row, "source": source, "vehicle_position": vehicle_position})
