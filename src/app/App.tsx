@@ -12,6 +12,7 @@ import { RuntimeProvider } from '@/app/RuntimeProvider';
 import { MapViewProvider } from '@/components/MapCanvas';
 import { DirectionView } from '@/components/ui/DirectionView';
 import { ToastProvider } from '@/components/ui/ToastProvider';
+import { useIsProfileSetupPending } from '@/features/profile/useProfileSetup';
 import { useDevice } from '@/hooks/useDevice';
 import { useSession } from '@/hooks/useSession';
 import { useSettings } from '@/hooks/useSettings';
@@ -42,6 +43,7 @@ export function App({ runtime, MapView }: AppProps): ReactElement {
 function AppContent(): ReactElement | null {
   const { crashReporter } = useDevice();
   const { status } = useSession();
+  const isProfileSetupPending = useIsProfileSetupPending();
   const { language } = useSettings();
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
   // After a font error the system font takes over: nothing may keep her from the Alert button.
@@ -61,7 +63,11 @@ function AppContent(): ReactElement | null {
       <DirectionView>
         <ToastProvider>
           <ErrorBoundary onError={(error) => crashReporter.captureError(error)}>
-            <RootNavigator sessionStatus={status} />
+            <RootNavigator
+              sessionStatus={
+                status === 'signedIn' && isProfileSetupPending ? 'needsProfile' : status
+              }
+            />
             <RefusedWriteToasts />
           </ErrorBoundary>
         </ToastProvider>

@@ -5,6 +5,14 @@ import { useIsAppActive } from '@/hooks/useIsAppActive';
 import { useRefusedWrites } from '@/hooks/useRefusedWrites';
 import { useToast } from '@/hooks/useToast';
 
+const NAMED_KINDS = [
+  'addContact',
+  'acceptContact',
+  'updateProfile',
+  'submitRating',
+  'startShare',
+] as const;
+
 /** Reports each queued write that the server refused, once the app is in the foreground. */
 export function RefusedWriteToasts(): null {
   const { t } = useTranslation();
@@ -17,7 +25,9 @@ export function RefusedWriteToasts(): null {
       return;
     }
     const messages = refusedWrites.map(({ kind, code }) => {
-      const subject = t([`common.refusedWrite.${kind}`, 'common.refusedWrite.other']);
+      const subject = t(
+        `common.refusedWrite.${NAMED_KINDS.find((name) => name === kind) ?? 'other'}`,
+      );
       return `${subject} ${t(`errors.${code}`)}`;
     });
     showToast([...new Set(messages)].join('\n'), 'error');

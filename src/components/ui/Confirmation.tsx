@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/theme/metrics';
@@ -15,7 +16,9 @@ export interface ConfirmationProps {
   onClose: () => void;
   isDestructive?: boolean;
   isLoading?: boolean;
-  error?: string;
+  isDisabled?: boolean;
+  warning?: string;
+  error?: unknown;
 }
 
 /** The content of a ConfirmationSheet, for use as one step of another Sheet. */
@@ -27,6 +30,8 @@ export function Confirmation({
   onClose,
   isDestructive = false,
   isLoading,
+  isDisabled,
+  warning,
   error,
 }: ConfirmationProps): ReactElement {
   const { t } = useTranslation();
@@ -35,11 +40,13 @@ export function Confirmation({
       <Text color="secondary" style={styles.message}>
         {message}
       </Text>
-      {error !== undefined && <Notice tone="danger" icon="alert-circle" message={error} />}
+      {warning !== undefined && <Notice message={warning} />}
+      <ErrorNotice error={error} />
       <Button
         label={confirmLabel}
         variant={isDestructive ? 'danger' : 'primary'}
         isLoading={isLoading}
+        isDisabled={isDisabled}
         onPress={onConfirm}
       />
       <Button label={cancelLabel ?? t('common.cancel')} variant="secondary" onPress={onClose} />

@@ -28,6 +28,7 @@ export interface RowProps {
   role?: Role;
   isChecked?: boolean;
   accessibilityLabel?: string;
+  accessibilityHint?: string;
   testID?: string;
 }
 
@@ -46,6 +47,7 @@ export function Row({
   role = 'button',
   isChecked,
   accessibilityLabel,
+  accessibilityHint,
   testID,
 }: RowProps): ReactElement {
   const hasLargeText = useHasLargeText();
@@ -86,6 +88,7 @@ export function Row({
       testID={testID}
       role={role}
       aria-label={accessibilityLabel}
+      accessibilityHint={accessibilityHint}
       aria-checked={isChecked}
       disabled={isDisabled}
       onPress={() => onPress()}

@@ -2,23 +2,15 @@ import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { useLanguage } from '@/hooks/useLanguage';
-import { hasArabicScript, isolateText } from '@/i18n/bidi';
+import { getScript, isolateText } from '@/i18n/bidi';
 import { foregroundColors, type ForegroundColor } from '@/theme/colors';
-import {
-  getFontStyle,
-  textVariants,
-  type FontWeight,
-  type Script,
-  type TextVariant,
-} from '@/theme/typography';
+import { getFontStyle, textVariants, type FontWeight, type TextVariant } from '@/theme/typography';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   weight?: FontWeight;
   color?: ForegroundColor;
   isCentered?: boolean;
-  /** Overrides the typeface, which otherwise follows the language and the content. */
-  script?: Script;
 }
 
 /** Aligns to the start. In Urdu, a number, time or Latin name stays left-to-right and in Inter. */
@@ -27,28 +19,27 @@ export function Text({
   weight,
   color = 'primary',
   isCentered = false,
-  script,
   style,
   children,
   ...props
 }: TextProps): ReactElement {
   const { direction } = useLanguage();
-  const isPlainText = typeof children === 'string' || typeof children === 'number';
-  const isLatinText = isPlainText && !hasArabicScript(String(children));
   const isRtl = direction === 'rtl';
+  const text = typeof children === 'string' || typeof children === 'number' ? `${children}` : null;
+  const script = getScript(text, direction);
 
   return (
     <NativeText
       maxFontSizeMultiplier={textVariants[variant].maxScale}
       {...props}
       style={[
-        getFontStyle(variant, script ?? (isRtl && !isLatinText ? 'arabic' : 'latin'), weight),
+        getFontStyle(variant, script, weight),
         { color: foregroundColors[color], writingDirection: direction },
         isCentered && { textAlign: 'center' },
         style,
       ]}
     >
-      {isRtl && isLatinText ? isolateText(String(children)) : children}
+      {isRtl && script === 'latin' && text !== null ? isolateText(text) : children}
     </NativeText>
   );
 }

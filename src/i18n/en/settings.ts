@@ -1,1 +1,71 @@
-export const settings = {} as const;
+export const settings = {
+  title: 'Settings',
+  countdown: 'Alert countdown',
+  countdownOn: '5 seconds to cancel',
+  countdownOff: 'Alerts go out at once',
+  shareDuration: 'Share my location for',
+  durations: { oneHour: '1 hour', fourHours: '4 hours', untilOff: 'Until I turn it off' },
+  language: 'Language',
+  version: 'Gulrah {{version}}',
+  profile: {
+    title: 'Edit profile',
+    summary: '{{phone}} · {{cityName}}',
+    phoneLabel: 'Mobile number',
+    saved: 'Profile saved',
+    queued: "Saved on this phone. It goes out when you're connected.",
+    discardTitle: 'Discard your changes?',
+    discardMessage: "You changed your profile but haven't saved it.",
+    discard: 'Discard changes',
+    keepEditing: 'Keep editing',
+  },
+  signOut: {
+    label: 'Sign out',
+    title: 'Sign out?',
+    message:
+      "Sharing stops, and this phone no longer gets your contacts' alerts. Your account stays as it is.",
+    unsentChanges_one: "{{count}} change hasn't been sent yet and will be lost.",
+    unsentChanges_other: "{{count}} changes haven't been sent yet and will be lost.",
+  },
+  deleteAccount: {
+    label: 'Delete account',
+    title: 'Delete your account?',
+    message:
+      "Your number, name, note, contacts and location are erased, and this can't be undone. Your ratings stay, with nothing that links them to you.",
+    confirm: 'Delete my account',
+    done: 'Your account has been deleted',
+  },
+  openAlert: {
+    title: 'Your alert is still open',
+    message: 'People may be looking for you. Tap "I\'m safe" on your alert first.',
+    resolveWaiting:
+      "\"I'm safe\" hasn't reached your contacts yet. Try again once you're connected.",
+    view: 'Go to my alert',
+  },
+  privacy: {
+    title: 'What we keep',
+    account: {
+      title: 'Your account',
+      body: 'Your number, name, city, language, emergency note and contacts, until you delete your account.',
+    },
+    location: {
+      title: 'Your location',
+      body: 'Only your latest position, and only while you share it or have an open alert. We keep no history, and erase every position after 24 hours. Nearby stops are found on your phone.',
+    },
+    alerts: {
+      title: 'Your alerts',
+      body: "Your contacts and the city's rescue desk get your name, number, note and location. We keep when the alert was raised and who received it. The desk keeps its own records.",
+    },
+    trips: {
+      title: 'Watched trips',
+      body: "The contacts you pick see your bus, your stop and your position. If you don't arrive, they also see your battery level.",
+    },
+    ratings: {
+      title: 'Your ratings',
+      body: 'The score, the tags and an area about 150 m across, never your exact position. Nobody sees who rated. They stay without your name if you delete your account.',
+    },
+    phone: {
+      title: 'On this phone',
+      body: "Stops, schedules, contacts and anything waiting to be sent, until you sign out. Your contacts' locations are never saved here. Crash reports hold no number or location.",
+    },
+  },
+} as const;

@@ -1,4 +1,52 @@
 import type { auth as english } from '@/i18n/en/auth';
 import type { Translation } from '@/i18n/translation';
 
-export const auth: Translation<typeof english> = {};
+export const auth: Translation<typeof english> = {
+  welcome: {
+    tagline: 'جانیں کہ آپ کی پنک بس کب آئے گی۔\nاپنوں کو ساتھ رکھیں۔',
+    phoneLabel: 'موبائل نمبر',
+    womanRider: 'میں خاتون مسافر ہوں',
+    womanRiderRequired: 'گل راہ خواتین مسافروں کے لیے ہے۔ آگے بڑھنے کے لیے نشان لگائیں۔',
+    locationNotice:
+      'ہم آپ کی لوکیشن سے اسٹاپ ڈھونڈتے ہیں، اور اسے صرف تب بھیجتے ہیں جب آپ شیئر کریں، کسی جگہ کی ریٹنگ دیں یا الرٹ بھیجیں۔ ہم پرانی لوکیشن نہیں رکھتے۔',
+    sendCode: 'میرا کوڈ بھیجیں',
+    sessionExpired: 'آپ سائن آؤٹ ہو گئی ہیں۔ جاری رکھنے کے لیے دوبارہ سائن اِن کریں۔',
+    alertWaitingTitle: 'آپ کا الرٹ ابھی نہیں گیا',
+    alertWaiting: 'مدد کے لیے ابھی کال کریں، یا اسے بھیجنے کے لیے دوبارہ سائن اِن کریں۔',
+    alertOpenTitle: 'آپ کا الرٹ ابھی جاری ہے',
+    alertOpen: 'دوبارہ سائن اِن کریں تاکہ آپ کی تازہ لوکیشن جاتی رہے۔',
+  },
+  code: {
+    title: 'اپنا کوڈ لکھیں',
+    sentTo: 'ہم نے {{phone}} پر 6 ہندسوں کا کوڈ بھیجا ہے',
+    label: '6 ہندسوں کا کوڈ',
+    hint: 'یہ 5 منٹ تک چلے گا۔ یہ کسی کو نہ بتائیں۔',
+    incomplete: 'پورے 6 ہندسے لکھیں۔',
+    signIn: 'سائن اِن کریں',
+    resend: 'نیا کوڈ بھیجیں',
+    resendIn: 'نیا کوڈ {{count}} سیکنڈ بعد منگوا سکتی ہیں',
+    resent: 'نیا کوڈ بھیج دیا گیا',
+  },
+  profile: {
+    title: 'اپنی پروفائل بنائیں',
+    subtitle: 'جب آپ الرٹ بھیجیں گی تو آپ کے رابطے اور ریسکیو ڈیسک یہ دیکھیں گے۔',
+    nameLabel: 'آپ کا نام',
+    nameLength: '2 سے 40 حروف کا نام لکھیں۔',
+    cityLabel: 'آپ کا شہر',
+    cityPlaceholder: 'اپنا شہر چنیں',
+    cityRequired: 'وہ شہر چنیں جہاں آپ سفر کرتی ہیں۔',
+    noCities: 'ابھی کوئی شہر نہیں',
+    noCitiesHint: 'گل راہ ابھی کسی شہر میں شروع نہیں ہوئی۔ بعد میں کوشش کریں۔',
+    noteLabel: 'ایمرجنسی نوٹ (اختیاری)',
+    notePlaceholder: 'دمہ ہے۔ انہیلر میرے بیگ میں ہے۔',
+    noteHint: 'صرف الرٹ کے ساتھ جاتا ہے۔ {{limit}} میں سے {{length}} حروف۔',
+    noteLength: 'نوٹ 200 حروف تک رکھیں۔',
+    permissionsTitle: 'اب آپ کا فون ان کی اجازت مانگے گا',
+    location: 'لوکیشن',
+    locationReason: 'اسٹاپ ڈھونڈنے اور الرٹ میں آپ کی جگہ بتانے کے لیے',
+    notifications: 'نوٹیفکیشن',
+    notificationsReason: 'یہ بتانے کے لیے کہ کسی کو آپ کی مدد چاہیے',
+    continue: 'آگے بڑھیں',
+    changeNumber: 'دوسرا نمبر استعمال کریں',
+  },
+};
