@@ -58,6 +58,11 @@ module.exports = defineConfig([
     files: ['*.js', 'dev/preview/*.js'],
     languageOptions: { globals: { __dirname: 'readonly' } },
   },
+  {
+    // Playwright requires a fixture's first parameter to be an object pattern, even an empty one.
+    files: ['e2e/**'],
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
 
   restrictImports(['index.ts', 'src/**/*.{ts,tsx}']),
   restrictImports(

@@ -2,7 +2,7 @@
 import { execFileSync } from 'node:child_process';
 import { readFileSync, writeFileSync } from 'node:fs';
 
-import { PYTHON_PATH, SERVER_DIRECTORY } from './paths';
+import { PYTHON_PATH, SERVER_DIRECTORY } from './environment';
 
 const openApiJson = execFileSync(PYTHON_PATH, ['-m', 'dev.export_openapi'], {
   cwd: SERVER_DIRECTORY,

@@ -6,7 +6,7 @@ const METERS_PER_DEGREE = 111_320;
 const DEFAULT_MIN_SPAN_M = 400;
 
 /** Points between the fitted bounds and the edge of the padded map, so that markers show whole. */
-export const FIT_MARGIN = { horizontal: 56, vertical: 28 };
+export const FIT_MARGIN = { horizontal: 68, vertical: 28 };
 
 function getRange(values: number[], minSpan: number): [number, number] {
   const min = Math.min(...values);

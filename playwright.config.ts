@@ -1,0 +1,41 @@
+import { defineConfig } from '@playwright/test';
+
+import { findChromium } from './e2e/support/chromium';
+import { PHONE_SIZES } from './e2e/support/phoneSizes';
+import { PYTHON_PATH } from './scripts/environment';
+
+// Runs that share a work tree need distinct names.
+const runName = process.env.E2E_RUN_NAME ?? 'default';
+const previewDirectory = `dist/${runName}`;
+
+const exportedPreviewServer = {
+  command: [
+    `npx expo export dev/preview --platform web --output-dir ${previewDirectory}`,
+    `"${PYTHON_PATH}" -u -m http.server 0 --bind 127.0.0.1 -d dev/preview/${previewDirectory} 2>&1`,
+  ].join(' && '),
+  // Playwright stores the named group in process.env.E2E_PREVIEW_URL.
+  wait: { stdout: /Serving HTTP .*\((?<e2e_preview_url>http:\S+)\)/ },
+  timeout: 600_000,
+};
+
+export default defineConfig({
+  testDir: 'e2e',
+  outputDir: `test-results/${runName}`,
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  timeout: 90_000,
+  expect: { timeout: 10_000 },
+  webServer: process.env.E2E_PREVIEW_URL ? undefined : exportedPreviewServer,
+  use: {
+    actionTimeout: 15_000,
+    viewport: PHONE_SIZES.regular,
+    timezoneId: 'Asia/Karachi',
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: findChromium() },
+  },
+  projects: [
+    { name: 'flows', testMatch: '*.spec.ts' },
+    { name: 'screens', testMatch: '*.screens.ts', use: { deviceScaleFactor: 2 } },
+  ],
+});
