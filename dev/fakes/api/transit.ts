@@ -1,0 +1,7 @@
+import type { Route } from './route';
+
+export function createTransitData() {
+  return {};
+}
+
+export const transitRoutes: Route[] = [];

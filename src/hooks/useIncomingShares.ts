@@ -1,0 +1,24 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import type { IncomingShare } from '@/services/api/types';
+
+import { useAccountQuery } from './useAccountQuery';
+import { useRuntime } from './useRuntime';
+import { useServerNow } from './useServerNow';
+import { useUnlinkedUserIds } from './useUnlinkedUserIds';
+
+const EXPIRY_CHECK_INTERVAL_MS = 5_000;
+
+/** The contacts who share with her now, each with her latest point. */
+export function useIncomingShares(): UseQueryResult<IncomingShare[]> {
+  const { queries } = useRuntime();
+  const unlinkedUserIds = useUnlinkedUserIds();
+  const nowMs = useServerNow(EXPIRY_CHECK_INTERVAL_MS);
+  return useAccountQuery({
+    ...queries.incomingShares,
+    select: (shares: IncomingShare[]) =>
+      shares
+        .filter(({ sharerId }) => !unlinkedUserIds.includes(sharerId))
+        .filter(({ expiresAt }) => expiresAt === null || Date.parse(expiresAt) > nowMs),
+  });
+}

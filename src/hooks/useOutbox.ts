@@ -1,0 +1,7 @@
+import type { Outbox } from '@/services/outbox/outbox';
+
+import { useRuntime } from './useRuntime';
+
+export function useOutbox(): Pick<Outbox, 'enqueue' | 'submit'> {
+  return useRuntime().outbox;
+}
