@@ -1,5 +1,6 @@
 """Assembles the application from its routers, socket events, jobs and adapters."""
 
+import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -7,8 +8,17 @@ from importlib.metadata import version
 import socketio
 from fastapi import APIRouter, FastAPI
 
+from gulrah.alerts.messages import COMPOSERS as ALERT_COMPOSERS
+from gulrah.alerts.page import router as alert_page_router
+from gulrah.alerts.router import router as alerts_router
+from gulrah.auth.router import router as auth_router
+from gulrah.check_ins.deadlines import enforce_deadlines, follow_live_buses
+from gulrah.check_ins.messages import COMPOSERS as CHECK_IN_COMPOSERS
+from gulrah.check_ins.router import router as check_ins_router
 from gulrah.cities.router import router as cities_router
 from gulrah.clock import Clock
+from gulrah.contacts.messages import COMPOSERS as CONTACT_COMPOSERS
+from gulrah.contacts.router import router as contacts_router
 from gulrah.context import AppContext
 from gulrah.database import Database
 from gulrah.error_handlers import add_error_handlers
@@ -16,25 +26,43 @@ from gulrah.errors import ErrorBody
 from gulrah.feeds.jobs import JOBS as FEED_JOBS
 from gulrah.jobs import Job, create_scheduler
 from gulrah.middleware import ResponseHeadersMiddleware
+from gulrah.notifications.dispatcher import Dispatcher
 from gulrah.notifications.senders import AuthorityChannel, PushSender, SmsSender
+from gulrah.ratings.jobs import JOBS as RATING_JOBS
 from gulrah.ratings.router import router as ratings_router
 from gulrah.realtime.events import add_socket_handlers, disconnect_revoked_sockets
 from gulrah.realtime.gateway import RealtimeGateway
+from gulrah.retention import delete_expired_data
 from gulrah.settings import Settings
+from gulrah.sharing.router import POINT_EVENT
+from gulrah.sharing.router import router as sharing_router
 from gulrah.transit.jobs import JOBS as TRANSIT_JOBS
 from gulrah.transit.router import router as transit_router
 from gulrah.transit.socket_events import SOCKET_EVENTS as TRANSIT_SOCKET_EVENTS
+from gulrah.users.deletion_page import router as deletion_page_router
+from gulrah.users.router import router as users_router
 
 MAX_BODY_BYTES = 16 * 1024
 
 API_ROUTERS = (
+    auth_router,
+    users_router,
     cities_router,
+    contacts_router,
+    sharing_router,
+    alerts_router,
+    check_ins_router,
     transit_router,
     ratings_router,
 )
-SOCKET_EVENTS = (*TRANSIT_SOCKET_EVENTS,)
+SOCKET_EVENTS = (POINT_EVENT, *TRANSIT_SOCKET_EVENTS)
+COMPOSERS = ALERT_COMPOSERS | CHECK_IN_COMPOSERS | CONTACT_COMPOSERS
 JOBS = (
     Job(disconnect_revoked_sockets, interval_s=15, is_exclusive=False),
+    Job(delete_expired_data, interval_s=15),
+    Job(enforce_deadlines, interval_s=5),
+    Job(follow_live_buses, interval_s=30),
+    *RATING_JOBS,
     *FEED_JOBS,
     *TRANSIT_JOBS,
 )
@@ -67,9 +95,12 @@ def create_app(
         redoc_url=None,
     )
     app.state.context = context
+    app.state.dispatcher = Dispatcher(context, COMPOSERS)
     app.add_middleware(ResponseHeadersMiddleware, clock=clock)
     add_error_handlers(app)
     app.include_router(create_api_router())
+    app.include_router(alert_page_router)
+    app.include_router(deletion_page_router)
     add_socket_handlers(context, SOCKET_EVENTS)
     app.mount("/socket.io", socketio.ASGIApp(context.gateway.server, socketio_path=None))
     return app
@@ -87,8 +118,12 @@ def create_api_router() -> APIRouter:
 @asynccontextmanager
 async def run_background_tasks(app: FastAPI) -> AsyncIterator[None]:
     context: AppContext = app.state.context
+    dispatcher: Dispatcher = app.state.dispatcher
     scheduler = create_scheduler(context, JOBS)
     scheduler.start()
+    dispatch_task = asyncio.create_task(dispatcher.run())
     yield
     scheduler.shutdown()
+    dispatch_task.cancel()
+    await dispatcher.wait_for_attempts()
     await context.database.close()

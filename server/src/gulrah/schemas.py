@@ -21,3 +21,6 @@ Text = Annotated[str, StringConstraints(pattern=r"^[^\x00]*$")]
 Identifier = Annotated[Text, StringConstraints(min_length=1, max_length=255)]
 Latitude = Annotated[float, Field(ge=-90, le=90)]
 Longitude = Annotated[float, Field(ge=-180, le=180)]
+TypedDigits = Annotated[
+    Text, Field(max_length=64, description="As typed: any script's digits, with any spacing.")
+]

@@ -5,6 +5,7 @@ from uuid import UUID
 
 from pydantic import Field, ValidationError, ValidatorFunctionWrapHandler, field_validator
 
+from gulrah.notifications.models import Channel
 from gulrah.schemas import ApiModel
 from gulrah.sharing.schemas import LocationPointRead, PointCreate
 
@@ -29,20 +30,18 @@ class DeliveryState(StrEnum):
     FAILED = "failed"
 
 
-class Channel(StrEnum):
-    PUSH = "push"
-    SMS = "sms"
-    AUTHORITY = "authority"
-
-
 class AlertCreate(ApiModel):
     """Only `id` can be invalid: any other invalid field is dropped and the alert is accepted."""
 
     id: Annotated[UUID, Field(description="Generated on the phone, and the same on every retry.")]
     age_ms: Annotated[float, Field(ge=0, le=MAX_ALERT_AGE_MS)] | None = None
     location: PointCreate | None = None
+    excluded_contact_ids: Annotated[
+        list[UUID] | None,
+        Field(description="Contacts whose removal or block is still queued on the phone."),
+    ] = None
 
-    @field_validator("age_ms", "location", mode="wrap")
+    @field_validator("age_ms", "location", "excluded_contact_ids", mode="wrap")
     @classmethod
     def drop_invalid_value(cls, value: object, handler: ValidatorFunctionWrapHandler) -> object:
         try:
@@ -98,6 +97,7 @@ class IncomingAlert(ApiModel):
     emergency_note: str | None
     emergency_number: str
     raised_at: datetime
+    received_at: datetime
     resolved_at: datetime | None
     acknowledged_at: Annotated[datetime | None, Field(description="By this recipient.")]
     location: LocationPointRead | None

@@ -85,7 +85,7 @@ async def get_session_ids(uow: UnitOfWork, *, user_ids: Collection[UUID]) -> dic
     rows = await uow.session.execute(
         select(AuthSession.user_id, AuthSession.id).where(AuthSession.user_id.in_(user_ids))
     )
-    return {user_id: session_id for user_id, session_id in rows}
+    return dict(rows.all())
 
 
 async def filter_live_session_ids(uow: UnitOfWork, *, session_ids: Collection[UUID]) -> set[UUID]:

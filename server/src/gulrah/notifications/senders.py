@@ -11,6 +11,8 @@ from gulrah.schemas import ApiModel
 from gulrah.sharing.schemas import LocationPointRead
 from gulrah.users.models import PushPlatform
 
+SEND_TIMEOUT_S = 15
+
 
 class PushPayload(ApiModel):
     id: UUID

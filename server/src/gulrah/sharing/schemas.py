@@ -11,6 +11,13 @@ MAX_SHARE_DURATION_S = 4 * 60 * 60
 MAX_ACCURACY_M = 1_000_000
 
 
+class LocationPointRead(ApiModel):
+    lat: float
+    lng: float
+    accuracy_m: float
+    recorded_at: datetime
+
+
 class PointCreate(ApiModel):
     lat: Latitude
     lng: Longitude
@@ -24,15 +31,14 @@ class PointCreate(ApiModel):
     ]
     battery_level: Annotated[float, Field(ge=0, le=1)] | None = None
 
-    def get_recorded_at(self, now: datetime) -> datetime:
-        return now - timedelta(milliseconds=max(self.age_ms, 0))
-
-
-class LocationPointRead(ApiModel):
-    lat: float
-    lng: float
-    accuracy_m: float
-    recorded_at: datetime
+    def to_location_point(self, now: datetime) -> LocationPointRead:
+        """Date the fix by its age, since the phone's clock may be wrong."""
+        return LocationPointRead(
+            lat=self.lat,
+            lng=self.lng,
+            accuracy_m=self.accuracy_m,
+            recorded_at=now - timedelta(milliseconds=max(self.age_ms, 0)),
+        )
 
 
 class PointResult(ApiModel):
@@ -41,7 +47,7 @@ class PointResult(ApiModel):
 
 class ShareCreate(ApiModel):
     expires_in_s: Annotated[
-        Annotated[float, Field(gt=0, le=MAX_SHARE_DURATION_S)] | None,
+        Annotated[float, Field(ge=0.001, le=MAX_SHARE_DURATION_S)] | None,
         Field(description="Null shares until she stops."),
     ]
 

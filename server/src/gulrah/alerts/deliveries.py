@@ -1,0 +1,155 @@
+"""Notifies an alert's recipients and tracks the state of each delivery."""
+
+from collections.abc import Collection, Sequence
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import delete
+
+from gulrah.alerts.models import Alert, AlertDelivery
+from gulrah.alerts.queries import build_alert_read, build_incoming_alert, list_deliveries
+from gulrah.alerts.schemas import AlertResolvedEvent, DeliveryState
+from gulrah.contacts.queries import get_accepted_link_ids
+from gulrah.errors import NotFoundError
+from gulrah.notifications.models import Channel, Notification, NotificationKind
+from gulrah.notifications.service import (
+    Subject,
+    cancel_notifications,
+    enqueue_authority_record,
+    enqueue_push_and_text,
+)
+from gulrah.unit_of_work import UnitOfWork
+from gulrah.users.service import lock_users
+
+ACKNOWLEDGEMENT_TIMEOUT = timedelta(seconds=30)
+
+
+async def notify_recipients(
+    uow: UnitOfWork, *, alert: Alert, excluded_link_ids: Collection[UUID]
+) -> None:
+    """Alert her accepted contacts and the authority, anew if they were alerted before."""
+    # This includes an unsent "she is safe" from her previous alert, which is no longer true.
+    await cancel_notifications(
+        uow, Notification.rider_id == alert.user_id, Notification.alert_delivery_id.is_not(None)
+    )
+    if excluded_link_ids:
+        await uow.session.execute(
+            delete(AlertDelivery).where(
+                AlertDelivery.alert_id == alert.id,
+                AlertDelivery.contact_link_id.in_(excluded_link_ids),
+            )
+        )
+    deliveries = list(await list_deliveries(uow, alert_id=alert.id))
+    skipped_link_ids = {*excluded_link_ids, *(delivery.contact_link_id for delivery in deliveries)}
+    link_ids = await get_accepted_link_ids(uow, user_id=alert.user_id)
+    deliveries += [
+        AlertDelivery(alert_id=alert.id, contact_user_id=user_id, contact_link_id=link_id)
+        for user_id, link_id in link_ids.items()
+        if link_id not in skipped_link_ids
+    ]
+    if all(delivery.city_id != alert.city_id for delivery in deliveries):
+        deliveries.append(AlertDelivery(alert_id=alert.id, city_id=alert.city_id))
+    await queue_deliveries(uow, alert=alert, deliveries=deliveries)
+
+    # Nobody has acknowledged yet, so every recipient sees the same.
+    incoming_alert = await build_incoming_alert(uow, delivery=deliveries[0])
+    contact_ids = [delivery.contact_user_id for delivery in deliveries if delivery.contact_user_id]
+    uow.publish("alert:new", incoming_alert, to=contact_ids)
+
+
+async def notify_new_authority(uow: UnitOfWork, *, alert: Alert) -> None:
+    """Alert the authority of the alert's city, unless it is already a recipient."""
+    deliveries = await list_deliveries(uow, alert_id=alert.id)
+    if all(delivery.city_id != alert.city_id for delivery in deliveries):
+        delivery = AlertDelivery(alert_id=alert.id, city_id=alert.city_id)
+        await queue_deliveries(uow, alert=alert, deliveries=[delivery])
+
+
+async def queue_deliveries(
+    uow: UnitOfWork, *, alert: Alert, deliveries: Sequence[AlertDelivery]
+) -> None:
+    for delivery in deliveries:
+        delivery.state = DeliveryState.QUEUED
+        delivery.updated_at = uow.now
+    uow.session.add_all(deliveries)
+    await uow.session.flush()
+    for delivery in deliveries:
+        enqueue_notification(uow, NotificationKind.ALERT, alert, delivery, ACKNOWLEDGEMENT_TIMEOUT)
+
+
+async def notify_resolution(uow: UnitOfWork, *, alert: Alert) -> None:
+    """Cancel what is unsent, and tell each recipient whom the alert may have reached."""
+    unsent = await cancel_notifications(
+        uow, Notification.rider_id == alert.user_id, Notification.kind == NotificationKind.ALERT
+    )
+    # An attempt that failed or is still running may have arrived all the same.
+    attempts = {(row.alert_delivery_id, row.channel) for row in unsent if row.attempt_count > 0}
+    deliveries = await list_deliveries(uow, alert_id=alert.id)
+    for delivery in deliveries:
+        is_queued = delivery.state is DeliveryState.QUEUED and delivery.channel is None
+        if delivery.city_id and is_queued and (delivery.id, Channel.AUTHORITY) not in attempts:
+            continue
+        is_texted = delivery.channel is Channel.SMS or (delivery.id, Channel.SMS) in attempts
+        text_delay = timedelta() if is_texted else None
+        enqueue_notification(uow, NotificationKind.ALERT_RESOLVED, alert, delivery, text_delay)
+    contact_ids = [delivery.contact_user_id for delivery in deliveries if delivery.contact_user_id]
+    event = AlertResolvedEvent(alert_id=alert.id)
+    uow.publish("alert:resolved", event, to=[alert.user_id, *contact_ids])
+
+
+def enqueue_notification(
+    uow: UnitOfWork,
+    kind: NotificationKind,
+    alert: Alert,
+    delivery: AlertDelivery,
+    text_delay: timedelta | None,
+) -> None:
+    subject = Subject(rider_id=alert.user_id, alert_delivery_id=delivery.id)
+    if delivery.contact_user_id:
+        enqueue_push_and_text(
+            uow, kind, subject, user_id=delivery.contact_user_id, text_delay=text_delay
+        )
+    else:
+        enqueue_authority_record(uow, kind, subject)
+
+
+async def record_delivery_outcome(
+    uow: UnitOfWork, *, notification: Notification, is_delivered: bool
+) -> None:
+    delivery = await uow.session.get(AlertDelivery, notification.alert_delivery_id)
+    if delivery is None:
+        return  # The contact was removed during the attempt.
+    previous = (delivery.state, delivery.channel)
+    # A text stays on record, because it decides how she is told that the rider is safe.
+    if is_delivered and delivery.channel is not Channel.SMS:
+        delivery.channel = notification.channel
+    if delivery.state is DeliveryState.ACKNOWLEDGED:
+        return
+    if is_delivered:
+        delivery.state = DeliveryState.DELIVERED
+    elif delivery.state is DeliveryState.QUEUED:
+        delivery.state = DeliveryState.FAILED
+    if (delivery.state, delivery.channel) != previous:
+        delivery.updated_at = uow.now
+        alert = await uow.session.get_one(Alert, delivery.alert_id)
+        await publish_to_rider(uow, "alert:update", alert=alert)
+
+
+async def acknowledge_delivery(uow: UnitOfWork, *, delivery: AlertDelivery) -> None:
+    """Record that the recipient has seen the alert, and stop sending it to her."""
+    alert = await uow.session.get_one(Alert, delivery.alert_id)
+    await lock_users(uow, user_ids=[alert.user_id])
+    if not await uow.session.get(AlertDelivery, delivery.id, populate_existing=True):
+        raise NotFoundError("alert")
+    await uow.session.refresh(alert)
+    if alert.resolved_at or delivery.state is DeliveryState.ACKNOWLEDGED:
+        return
+    delivery.state = DeliveryState.ACKNOWLEDGED
+    delivery.updated_at = uow.now
+    await cancel_notifications(uow, Notification.alert_delivery_id == delivery.id)
+    await publish_to_rider(uow, "alert:ack", alert=alert)
+
+
+async def publish_to_rider(uow: UnitOfWork, event_name: str, *, alert: Alert) -> None:
+    if alert.resolved_at is None:
+        uow.publish(event_name, await build_alert_read(uow, alert=alert), to=[alert.user_id])

@@ -1,0 +1,49 @@
+"""Reads of trip check-ins, as the rider and as her watchers see them."""
+
+from uuid import UUID
+
+from sqlalchemy import select
+
+from gulrah.check_ins.models import CheckInStatus, TripCheckIn
+from gulrah.check_ins.schemas import CheckInRead, CheckInTrip, WatchedCheckIn
+from gulrah.sharing.models import ShareSession
+from gulrah.sharing.queries import get_visible_points, is_active_share, list_trip_shares
+from gulrah.unit_of_work import UnitOfWork
+
+
+async def find_open_check_in(uow: UnitOfWork, *, user_id: UUID) -> TripCheckIn | None:
+    return await uow.session.scalar(
+        select(TripCheckIn).where(TripCheckIn.user_id == user_id, TripCheckIn.ended_at.is_(None))
+    )
+
+
+async def build_check_in_read(uow: UnitOfWork, *, check_in: TripCheckIn) -> CheckInRead:
+    shares = await list_trip_shares(uow, check_in_id=check_in.id)
+    return CheckInRead(
+        **dict(CheckInTrip.model_validate(check_in)),
+        deadline_at=check_in.deadline_at,
+        overdue_at=check_in.overdue_at,
+        watcher_ids=[share.viewer_id for share in shares],
+    )
+
+
+async def list_watched_check_ins(uow: UnitOfWork, *, watcher_id: UUID) -> list[WatchedCheckIn]:
+    check_ins = await uow.session.scalars(
+        select(TripCheckIn)
+        .join(ShareSession, ShareSession.check_in_id == TripCheckIn.id)
+        .where(ShareSession.viewer_id == watcher_id, is_active_share(uow))
+        .order_by(TripCheckIn.started_at)
+    )
+    points = await get_visible_points(uow, viewer_id=watcher_id)
+    watched_check_ins = []
+    for check_in in check_ins:
+        point = points.get(check_in.user_id)
+        is_overdue = check_in.status is CheckInStatus.OVERDUE
+        watched_check_ins.append(
+            WatchedCheckIn(
+                **dict(CheckInTrip.model_validate(check_in)),
+                rider_id=check_in.user_id,
+                battery_level=point.battery_level if point and is_overdue else None,
+            )
+        )
+    return watched_check_ins
