@@ -36,6 +36,10 @@ export default defineConfig({
   },
   projects: [
     { name: 'flows', testMatch: '*.spec.ts' },
-    { name: 'screens', testMatch: '*.screens.ts', use: { deviceScaleFactor: 2 } },
+    {
+      name: 'screens',
+      testMatch: '*.screens.ts',
+      use: { deviceScaleFactor: 2, contextOptions: { reducedMotion: 'reduce' } },
+    },
   ],
 });

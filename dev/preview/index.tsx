@@ -1,5 +1,3 @@
-import './preview.css';
-
 import { registerRootComponent } from 'expo';
 
 import { launchRuntime } from './launch';

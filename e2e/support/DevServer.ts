@@ -10,8 +10,11 @@ export const SERVER_HOST = '127.0.0.1';
 
 export interface InboxMessage {
   kind: 'text' | 'push' | 'authority';
+  /** An E.164 number, or the city id of an authority. */
   recipient: string;
   text: string;
+  link: string | null;
+  data: Record<string, unknown> | null;
 }
 
 /** The real server with its dev entry, on a database of its own. One test uses it at a time. */

@@ -9,7 +9,10 @@ export async function stallRequests(page: Page, url: string | RegExp): Promise<v
 /** Answers matching requests with 503, for an error state. */
 export async function failRequests(page: Page, url: string | RegExp): Promise<void> {
   await page.route(url, (route) =>
-    route.fulfill({ status: 503, json: { code: 'internal_error', message: 'Simulated failure' } }),
+    route.fulfill({
+      status: 503,
+      json: { code: 'service_unavailable', message: 'Simulated failure' },
+    }),
   );
 }
 

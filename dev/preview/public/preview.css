@@ -1,3 +1,15 @@
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+}
+
+#root {
+  display: flex;
+}
+
 /* The simulated phone has a status bar. A tall one also has a camera cutout and a home indicator. */
 :root {
   --inset-top: 20px;
@@ -64,6 +76,7 @@ body > div[style*='safe-area-inset'] {
   width: 390px;
   height: min(844px, 100vh - 40px);
   border: 8px solid #000;
+  background: #000;
   border-radius: 44px;
 }
 
