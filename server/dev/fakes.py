@@ -1,6 +1,7 @@
 """Stand-ins for the clock and the outbound adapters. They record what they are given."""
 
 import asyncio
+from collections.abc import Callable
 from dataclasses import dataclass, field
 from datetime import datetime, timedelta
 from typing import Generic, TypeVar
@@ -40,10 +41,10 @@ class SentPush:
 
 
 class FakeSender(Generic[MessageT]):
-    def __init__(self) -> None:
+    def __init__(self, on_sent: Callable[[MessageT], None] | None = None) -> None:
+        self.on_sent = on_sent
         self.attempted: list[MessageT] = []
         self.sent: list[MessageT] = []
-        self.sent_times: list[datetime] = []
         self.is_failing = False
         # While this is cleared, every send hangs.
         self.responding = asyncio.Event()
@@ -55,7 +56,8 @@ class FakeSender(Generic[MessageT]):
         if self.is_failing:
             return False
         self.sent.append(message)
-        self.sent_times.append(get_utc_now())
+        if self.on_sent:
+            self.on_sent(message)
         return True
 
 

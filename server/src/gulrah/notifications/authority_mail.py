@@ -1,0 +1,53 @@
+"""An authority record as a plain-text mail."""
+
+from datetime import timedelta
+
+from gulrah import phrases
+from gulrah.i18n import Language
+from gulrah.notifications.senders import AuthorityRecord
+
+
+def build_authority_subject(record: AuthorityRecord) -> str:
+    subjects = {
+        "alert.raised": f"Gulrah ALERT: {record.display_name} needs help",
+        "alert.resolved": f"Gulrah: {record.display_name} is safe",
+        "alert.test": "Gulrah TEST: nobody needs help",
+    }
+    return subjects[record.type]
+
+
+def build_authority_text(record: AuthorityRecord, timezone: str) -> str:
+    lines = [build_authority_subject(record), ""]
+    if record.link and not record.resolved_at:
+        lines += ["Her latest position, and the button to mark this received:", record.link, ""]
+    lines += [f"Name: {record.display_name}", f"Number: {record.phone}"]
+    if record.resolved_at:
+        lines.append(f"Ended: {phrases.format_local_time(record.resolved_at, timezone)}")
+    else:
+        lines += list_situation_lines(record)
+    lines += [
+        f"Raised: {phrases.format_local_time(record.raised_at, timezone)}",
+        f"Reached Gulrah: {phrases.format_local_time(record.received_at, timezone)}",
+        f"Alert id: {record.alert_id}",
+    ]
+    return "\n".join(lines)
+
+
+def list_situation_lines(record: AuthorityRecord) -> list[str]:
+    lines = []
+    if record.emergency_note:
+        lines.append(f"Her note: {record.emergency_note}")
+    if location := record.location:
+        age = phrases.format_age(Language.EN, timedelta(seconds=location.age_s))
+        coordinates = phrases.format_coordinates(location)
+        lines.append(f"Location: {coordinates} (within {round(location.accuracy_m)} m, {age})")
+        lines.append(f"Map: {phrases.build_maps_url(location)}")
+    else:
+        lines.append("Location: location unavailable")
+    if record.nearest_stop:
+        stop = phrases.format_stop_proximity(Language.EN, record.nearest_stop)
+        lines.append(f"Nearest stop: {stop}")
+    if record.planned_bus:
+        bus = phrases.format_planned_bus(Language.EN, record.planned_bus)
+        lines.append(f"The bus she planned to take: {bus}")
+    return lines
