@@ -8,7 +8,10 @@ from sqlalchemy import ColumnElement, and_, exists, func, or_, select
 
 from gulrah.ratings.grid import Area, CellRange, get_cell, list_cell_ranges
 from gulrah.ratings.models import AreaSummary, RatingTag, SafetyRating
+from gulrah.ratings.nearest_stops import find_nearest_stops
 from gulrah.ratings.schemas import AreaBounds, AreaSummaryRead, TagCount
+from gulrah.transit.schemas import NearestStop
+from gulrah.transit.stops import find_nearest_stop
 from gulrah.unit_of_work import UnitOfWork
 
 MIN_RATING_COUNT = 3
@@ -31,9 +34,10 @@ class AreaTotals:
 async def get_area(uow: UnitOfWork, *, user_id: UUID, lat: float, lng: float) -> AreaSummaryRead:
     """Return the cell that contains a point, rated or not."""
     cell_ranges = list_cell_ranges(lat, lng, level=0, radius=0)
-    totals = await list_cell_totals(uow, user_id=user_id, cell_ranges=cell_ranges)
-    [area] = await build_area_reads(uow, totals or [AreaTotals(get_cell(lat, lng))])
-    return area
+    rated_cells = await list_cell_totals(uow, user_id=user_id, cell_ranges=cell_ranges)
+    totals = rated_cells[0] if rated_cells else AreaTotals(get_cell(lat, lng))
+    center_lat, center_lng = totals.area.center
+    return build_area_read(totals, await find_nearest_stop(uow, lat=center_lat, lng=center_lng))
 
 
 async def search_areas(
@@ -41,11 +45,12 @@ async def search_areas(
 ) -> list[AreaSummaryRead]:
     """Return the rated areas of `level` within SEARCH_RADIUS areas of a point."""
     cell_ranges = list_cell_ranges(lat, lng, level=level, radius=SEARCH_RADIUS)
-    if level == 0:
-        totals = await list_cell_totals(uow, user_id=user_id, cell_ranges=cell_ranges)
-    else:
-        totals = await list_merged_totals(uow, level=level, cell_ranges=cell_ranges)
-    return await build_area_reads(uow, totals)
+    if level > 0:
+        merged_areas = await list_merged_totals(uow, level=level, cell_ranges=cell_ranges)
+        return [build_area_read(totals, nearest_stop=None) for totals in merged_areas]
+    cells = await list_cell_totals(uow, user_id=user_id, cell_ranges=cell_ranges)
+    nearest_stops = await find_nearest_stops(uow, [totals.area.center for totals in cells])
+    return list(map(build_area_read, cells, nearest_stops))
 
 
 def build_range_filter(cell_ranges: list[CellRange]) -> ColumnElement[bool]:
@@ -80,8 +85,8 @@ async def list_cell_totals(
         ).where(build_range_filter(cell_ranges))
     )
     return [
-        AreaTotals(Area(row_index, column_index), *totals)
-        for row_index, column_index, *totals in rows
+        AreaTotals(Area(row_index, column_index), count, score_sum, rated_on, tag_counts, is_own)
+        for row_index, column_index, count, score_sum, rated_on, tag_counts, is_own in rows
     ]
 
 
@@ -104,16 +109,12 @@ async def list_merged_totals(
         .group_by(area_row_index, area_column_index)
     )
     return [
-        AreaTotals(Area(row_index, column_index, level), *totals)
-        for row_index, column_index, *totals in rows
+        AreaTotals(Area(row_index, column_index, level), count, score_sum, rated_on)
+        for row_index, column_index, count, score_sum, rated_on in rows
     ]
 
 
-async def build_area_reads(uow: UnitOfWork, totals: list[AreaTotals]) -> list[AreaSummaryRead]:
-    return [build_area_read(area_totals, None) for area_totals in totals]
-
-
-def build_area_read(totals: AreaTotals, nearest_stop_name: str | None) -> AreaSummaryRead:
+def build_area_read(totals: AreaTotals, nearest_stop: NearestStop | None) -> AreaSummaryRead:
     is_published = totals.rating_count >= MIN_RATING_COUNT
     return AreaSummaryRead(
         id=totals.area.id,
@@ -123,7 +124,7 @@ def build_area_read(totals: AreaTotals, nearest_stop_name: str | None) -> AreaSu
         average=compute_average(totals.score_sum, totals.rating_count) if is_published else None,
         last_rated_on=totals.last_rated_on if is_published else None,
         tags=list_common_tags(totals.tag_counts) if is_published else [],
-        nearest_stop_name=nearest_stop_name,
+        nearest_stop=nearest_stop,
         has_own_rating=totals.has_own_rating,
     )
 

@@ -1,12 +1,13 @@
 """The grid of rating cells.
 
-Rows have a fixed height. Rows are grouped into bands, and the cells of one band share the width
-in degrees that makes them square at its middle latitude, so that they line up on the map.
+Rows have a fixed height and count from the South Pole. They are grouped into bands, and the cells
+of a band share the width in degrees that makes them square at its middle, so that they line up.
 """
 
 import math
 from dataclasses import dataclass
 
+# Stored cell indexes depend on these values: changing one moves every existing rating.
 CELL_SIZE_M = 150
 METERS_PER_DEGREE = 111_195
 ROW_HEIGHT_DEG = CELL_SIZE_M / METERS_PER_DEGREE
@@ -36,7 +37,7 @@ class Area:
 
     @property
     def south(self) -> float:
-        return self.row_index * self.height_deg
+        return self.row_index * self.height_deg - 90
 
     @property
     def west(self) -> float:
@@ -58,12 +59,13 @@ class CellRange:
 
 
 def get_column_width_deg(row_index: int) -> float:
-    middle_lat = (row_index // ROWS_PER_BAND + 0.5) * ROWS_PER_BAND * ROW_HEIGHT_DEG
-    return ROW_HEIGHT_DEG / math.cos(math.radians(middle_lat))
+    middle_lat = (row_index // ROWS_PER_BAND + 0.5) * ROWS_PER_BAND * ROW_HEIGHT_DEG - 90
+    # The middle of the last band lies beyond the North Pole, where the cosine is negative.
+    return ROW_HEIGHT_DEG / abs(math.cos(math.radians(middle_lat)))
 
 
 def get_row_index(lat: float) -> int:
-    return math.floor(lat / ROW_HEIGHT_DEG)
+    return math.floor((lat + 90) / ROW_HEIGHT_DEG)
 
 
 def get_column_index(lng: float, row_index: int) -> int:
@@ -85,7 +87,7 @@ def list_cell_ranges(lat: float, lng: float, *, level: int, radius: int) -> list
         return first_index, first_index + (2 * radius + 1) * cells_per_side - 1
 
     min_row_index, max_row_index = get_extent(get_row_index(lat))
-    min_band_index = max(min_row_index, get_row_index(-90)) // ROWS_PER_BAND
+    min_band_index = max(min_row_index, 0) // ROWS_PER_BAND
     max_band_index = min(max_row_index, get_row_index(90)) // ROWS_PER_BAND
     cell_ranges = []
     for band_index in range(min_band_index, max_band_index + 1):

@@ -7,6 +7,7 @@ from pydantic import Field
 from gulrah.ratings.grid import MAX_LEVEL
 from gulrah.ratings.models import RatingTag
 from gulrah.schemas import ApiModel, Latitude, Longitude
+from gulrah.transit.schemas import NearestStop
 
 MAX_TAG_COUNT = 3
 
@@ -62,7 +63,9 @@ class AreaSummaryRead(ApiModel):
         list[TagCount],
         Field(description="The most common first. Empty below 3 ratings and above level 0."),
     ]
-    nearest_stop_name: str | None
+    nearest_stop: Annotated[
+        NearestStop | None, Field(description="Null without a stop in 2 km, and above level 0.")
+    ]
     has_own_rating: Annotated[
         bool, Field(description="The caller has rated this cell. False above level 0.")
     ]
