@@ -14,6 +14,8 @@ export const size = {
   logo: 64,
   illustration: 96,
   mapPreview: 132,
+  countdownRing: 248,
+  countdownRingMin: 160,
   switchTrack: 50,
   switchThumb: 26,
 } as const;

@@ -1,0 +1,120 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmergencyCallButton } from '@/components/layout/EmergencyCallButton';
+import { Screen } from '@/components/layout/Screen';
+import { StatStrip } from '@/components/layout/StatStrip';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { AlertHeader } from '@/features/alerts/AlertHeader';
+import { AlertLocationCard } from '@/features/alerts/AlertLocationCard';
+import {
+  formatHelpText,
+  getAlertSummary,
+  isAlertSent,
+  listAcknowledgements,
+  listAlertStats,
+} from '@/features/alerts/alertSummary';
+import { IncomingAlertNotice } from '@/features/alerts/IncomingAlertNotice';
+import { RecipientList } from '@/features/alerts/RecipientList';
+import {
+  formatRecipientName,
+  formatRecipientStatus,
+  listExpectedRecipients,
+  listRecipients,
+} from '@/features/alerts/recipients';
+import { ResolveButton } from '@/features/alerts/ResolveButton';
+import { useHapticCue } from '@/features/alerts/useHapticCue';
+import { useAcceptedContacts } from '@/features/sharing/useAcceptedContacts';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useConnectionStatus } from '@/hooks/useConnectionStatus';
+import { useCurrentCity } from '@/hooks/useCurrentCity';
+import { useCurrentLocation } from '@/hooks/useCurrentLocation';
+import { useEmergencyNumber } from '@/hooks/useEmergencyNumber';
+import { useExternalApps } from '@/hooks/useExternalApps';
+import { useIncomingAlerts } from '@/hooks/useIncomingAlerts';
+import { useServerNow } from '@/hooks/useServerNow';
+import { useSession } from '@/hooks/useSession';
+import type { OwnAlertView } from '@/services/alerts/alertView';
+
+interface OpenAlertViewProps {
+  alert: OwnAlertView;
+  onResolve: () => void;
+}
+
+export function OpenAlertView({ alert, onResolve }: OpenAlertViewProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { openTextMessage } = useExternalApps();
+  const nowMs = useServerNow();
+  const connectionStatus = useConnectionStatus();
+  const isSignedOut = useSession().status === 'signedOut';
+  const emergencyNumber = useEmergencyNumber();
+  const city = useCurrentCity();
+  const { data: contacts } = useAcceptedContacts();
+  const { data: incomingAlerts = [] } = useIncomingAlerts();
+  const textLocation = useCurrentLocation() ?? alert.location;
+
+  const isSent = isAlertSent(alert);
+  const isDisconnected = connectionStatus !== 'online';
+  const summary = getAlertSummary(t, alert, {
+    nowMs,
+    connectionStatus,
+    isSignedOut,
+    emergencyNumber,
+  });
+  const recipients = isSent
+    ? listRecipients(alert.deliveries)
+    : listExpectedRecipients(contacts ?? [], city?.name, 'waiting');
+  const phones = contacts?.map(({ phone }) => phone) ?? [];
+  const statuses = recipients.map(
+    (recipient) => `${formatRecipientName(t, recipient)}, ${formatRecipientStatus(t, recipient)}`,
+  );
+
+  useAnnouncement([summary.title, summary.subtitle, ...statuses].join('\n'));
+  useHapticCue('success', listAcknowledgements(alert).length);
+  useHapticCue('warning', Number(alert.status === 'failed'));
+
+  return (
+    <Screen
+      hero={
+        <AlertHeader {...summary}>
+          {isSent && <StatStrip stats={listAlertStats(t, alert, nowMs)} />}
+        </AlertHeader>
+      }
+      footer={
+        <>
+          <EmergencyCallButton />
+          {!isSent && (
+            <Button
+              label={
+                textLocation && phones.length > 0
+                  ? t('alerts.active.textLocation')
+                  : t('alerts.active.textForHelp')
+              }
+              variant="secondary"
+              icon="chatbubble-outline"
+              onPress={() => openTextMessage(phones, formatHelpText(t, textLocation))}
+            />
+          )}
+          <ResolveButton message={t('alerts.resolve.message')} onConfirm={onResolve} />
+        </>
+      }
+    >
+      {isSignedOut && (
+        <Notice
+          icon="log-in-outline"
+          message={isSent ? t('alerts.active.signInToUpdate') : t('alerts.active.signInToSend')}
+          onPress={() => navigation.navigate('Welcome', undefined, { pop: true })}
+        />
+      )}
+      {isSent && isDisconnected && (
+        <Notice icon="cloud-offline-outline" message={t('alerts.active.disconnected')} />
+      )}
+      {(isSent || !alert.location) && <AlertLocationCard location={alert.location} />}
+      <RecipientList recipients={recipients} isComplete={isSent || contacts !== undefined} />
+      <IncomingAlertNotice alerts={incomingAlerts} />
+    </Screen>
+  );
+}

@@ -1,0 +1,37 @@
+import type { TFunction } from 'i18next';
+
+import { formatAge, formatDistance, formatTime } from '@/lib/format';
+import type { IncomingAlert } from '@/services/api/types';
+
+/** "6:41 pm · location 8 s ago". */
+export function formatAlertTimes(
+  t: TFunction,
+  { raisedAt, location }: IncomingAlert,
+  nowMs: number,
+): string {
+  const time = formatTime(raisedAt);
+  if (!location) return t('alerts.active.raisedAt', { time });
+  return t('alerts.incoming.timeAndAge', { time, age: formatAge(t, location.recordedAt, nowMs) });
+}
+
+export function formatNearestStop(
+  t: TFunction,
+  language: string,
+  stop: IncomingAlert['nearestStop'],
+): string {
+  if (!stop) return t('alerts.incoming.herLocation');
+  return t('alerts.incoming.nearStop', {
+    distance: formatDistance(t, stop.distanceM),
+    stopName: stop.nameTranslations[language] ?? stop.name,
+  });
+}
+
+export function formatPlannedBus(
+  t: TFunction,
+  { routeShortName, headsign, vehicleLabel }: NonNullable<IncomingAlert['plannedBus']>,
+): string {
+  const route = { routeName: routeShortName, destination: headsign };
+  return vehicleLabel
+    ? t('alerts.incoming.busWithVehicle', { ...route, vehicleLabel })
+    : t('alerts.incoming.bus', route);
+}

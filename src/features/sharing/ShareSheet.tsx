@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/ui/EmptyState';
+import { QueryView } from '@/components/ui/QueryView';
+import { Sheet } from '@/components/ui/Sheet';
+import { BackgroundDisclosureContent } from '@/features/sharing/BackgroundDisclosureContent';
+import { ShareForm } from '@/features/sharing/ShareForm';
+import { useAcceptedContacts } from '@/features/sharing/useAcceptedContacts';
+import { useBackgroundDisclosure } from '@/features/sharing/useBackgroundDisclosure';
+
+interface ShareSheetProps {
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+/** The share form, followed in the same Sheet by the disclosure the first time she shares. */
+export function ShareSheet({ isOpen, onClose }: ShareSheetProps): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const contactsQuery = useAcceptedContacts();
+  const disclosure = useBackgroundDisclosure();
+
+  function openAddContact(): void {
+    onClose();
+    navigation.navigate('AddContact');
+  }
+
+  if (disclosure.isVisible) {
+    return (
+      <Sheet isVisible title={t('sharing.disclosure.title')} onClose={disclosure.decline}>
+        <BackgroundDisclosureContent disclosure={disclosure} />
+      </Sheet>
+    );
+  }
+  if (!isOpen) return null;
+  return (
+    <Sheet isVisible title={t('sharing.sheet.title')} onClose={onClose}>
+      <QueryView
+        query={contactsQuery}
+        empty={
+          <EmptyState
+            icon="people-outline"
+            title={t('contacts.emptyTitle')}
+            message={t('sharing.sheet.emptyMessage')}
+            action={{ label: t('contacts.addByPhone'), onPress: openAddContact }}
+          />
+        }
+      >
+        {(contacts) => (
+          <ShareForm
+            contacts={contacts}
+            onStarted={() => void disclosure.ensureLocationAccess().then(onClose)}
+          />
+        )}
+      </QueryView>
+    </Sheet>
+  );
+}
