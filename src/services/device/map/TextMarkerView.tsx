@@ -1,7 +1,7 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { StyleSheet, Text, View } from 'react-native';
 
-import { hasArabicScript } from '@/i18n/bidi';
+import { getScript } from '@/i18n/bidi';
 import { colors } from '@/theme/colors';
 import { borderWidth, iconSize, radius, size, spacing } from '@/theme/metrics';
 import { getFontStyle } from '@/theme/typography';
@@ -11,7 +11,8 @@ import type { TextMarker } from './types';
 /** The text ignores the font scale, because a marker must not cover the streets around it. */
 export function TextMarkerView({ marker }: { marker: TextMarker }) {
   const { kind, text, textColor, backgroundColor } = marker;
-  const script = hasArabicScript(text) ? 'arabic' : 'latin';
+  // Mixed text occurs only in Urdu, such as a route name with its minutes.
+  const script = getScript(text, 'rtl');
   const fontStyle = getFontStyle(kind === 'contact' ? 'body' : 'label', script, 'medium');
 
   return (
