@@ -14,11 +14,16 @@ export function useIncomingShares(): UseQueryResult<IncomingShare[]> {
   const { queries } = useRuntime();
   const unlinkedUserIds = useUnlinkedUserIds();
   const nowMs = useServerNow(EXPIRY_CHECK_INTERVAL_MS);
+  const { data: checkIns } = useAccountQuery(queries.openCheckIns);
+
+  function isActive({ sharerId, expiresAt }: IncomingShare): boolean {
+    if (unlinkedUserIds.includes(sharerId)) return false;
+    const isWatchingTrip = checkIns?.watched.some(({ riderId }) => riderId === sharerId);
+    return isWatchingTrip || expiresAt === null || Date.parse(expiresAt) > nowMs;
+  }
+
   return useAccountQuery({
     ...queries.incomingShares,
-    select: (shares: IncomingShare[]) =>
-      shares
-        .filter(({ sharerId }) => !unlinkedUserIds.includes(sharerId))
-        .filter(({ expiresAt }) => expiresAt === null || Date.parse(expiresAt) > nowMs),
+    select: (shares: IncomingShare[]) => shares.filter(isActive),
   });
 }

@@ -21,13 +21,14 @@ interface OutgoingShareControls {
 
 export function useOutgoingShares(): OutgoingShareControls {
   const { clock, outbox, queries } = useRuntime();
-  const { data: shares = [] } = useAccountQuery(queries.outgoingShares);
-  const { data: contacts = [] } = useAccountQuery(queries.contacts);
+  const { data: shares } = useAccountQuery(queries.outgoingShares);
+  const { data: contacts } = useAccountQuery(queries.contacts);
+  const { data: checkIns } = useAccountQuery(queries.openCheckIns);
   const writes = useAppSelector(selectQueuedWrites);
   const nowMs = useServerNow(EXPIRY_CHECK_INTERVAL_MS);
 
   return {
-    shares: projectShares({ shares, contacts }, writes, nowMs),
+    shares: projectShares({ shares, contacts, checkIns }, writes, nowMs),
     isStopWaiting: useAppSelector((state) =>
       selectHasQueuedWrite(state, 'stopShare', 'stopAllShares'),
     ),

@@ -47,7 +47,8 @@ function parseState(text: string): PersistedState {
 
 export function createStorePersistence(dependencies: Dependencies): StorePersistence {
   const { store, storage, crashReporter, freeSpace } = dependencies;
-  let savedState = selectPersistedState(store.getState());
+  let savedState: PersistedState | null = null;
+  let hasReadFailed = false;
   let pendingSave = Promise.resolve();
 
   async function readState(): Promise<PersistedState | null> {
@@ -56,7 +57,8 @@ export function createStorePersistence(dependencies: Dependencies): StorePersist
         const text = await storage.getItem(STATE_KEY);
         return text === null ? null : parseState(text);
       } catch (error) {
-        if (attempt === READ_ATTEMPT_COUNT) crashReporter.captureError(error);
+        hasReadFailed = attempt === READ_ATTEMPT_COUNT;
+        if (hasReadFailed) crashReporter.captureError(error);
       }
     }
     return null;
@@ -65,6 +67,8 @@ export function createStorePersistence(dependencies: Dependencies): StorePersist
   async function writeState(): Promise<void> {
     const state = selectPersistedState(store.getState());
     if (shallowEqual(state, savedState)) return;
+    // What could not be read may hold an alert, and the next launch may read it.
+    if (hasReadFailed && !savedState && state.session.accountId === null) return;
     const text = JSON.stringify({ version: STATE_VERSION, state });
     try {
       await storage.setItem(STATE_KEY, text);
@@ -81,11 +85,8 @@ export function createStorePersistence(dependencies: Dependencies): StorePersist
 
   return {
     async restore() {
-      const state = await readState();
-      store.dispatch(stateRestored(state ?? {}));
-      // After a failed read, the defaults must not overwrite what is stored.
-      if (state) scheduleSave();
-      else savedState = selectPersistedState(store.getState());
+      store.dispatch(stateRestored((await readState()) ?? {}));
+      scheduleSave();
     },
     start: () => store.subscribe(scheduleSave),
     waitUntilSaved: () => pendingSave,

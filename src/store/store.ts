@@ -1,4 +1,4 @@
-import { combineSlices, configureStore, createAction, type Store } from '@reduxjs/toolkit';
+import { combineSlices, configureStore, createAction, Tuple, type Store } from '@reduxjs/toolkit';
 
 import type { Unsubscribe } from '@/services/device/types';
 
@@ -39,7 +39,7 @@ export function createAppStore(): AppStore {
         : nextState;
     },
     // The store takes plain actions only, and Immer already freezes its state.
-    middleware: () => [],
+    middleware: () => new Tuple(),
   });
 }
 

@@ -15,7 +15,11 @@ export const accountRoutes: Route[] = [
   defineRoute(
     'post',
     '/v1/auth/codes',
-    ({ data }) => ({ phone: data.user.phone, resendAfterS: 60 }),
+    ({ data: { user } }) => ({
+      phone: user.phone,
+      formattedPhone: user.formattedPhone,
+      resendAfterS: 60,
+    }),
     PUBLIC,
   ),
   defineRoute(

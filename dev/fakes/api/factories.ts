@@ -7,7 +7,9 @@ import type {
   IncomingShare,
   LocationPoint,
   OutgoingShare,
+  OwnCheckIn,
   User,
+  WatchedCheckIn,
 } from '@/services/api/types';
 
 import { NURSERY_POSITION } from '../location';
@@ -120,6 +122,7 @@ export function createIncomingAlert(changes: Partial<IncomingAlert> = {}): Incom
     emergencyNote: null,
     emergencyNumber: KARACHI.emergencyNumber,
     raisedAt: toIsoTime(Date.now()),
+    receivedAt: toIsoTime(Date.now()),
     resolvedAt: null,
     acknowledgedAt: null,
     location: createPoint(),
@@ -127,4 +130,34 @@ export function createIncomingAlert(changes: Partial<IncomingAlert> = {}): Incom
     plannedBus: null,
     ...changes,
   };
+}
+
+function createCheckInTrip() {
+  return {
+    id: 'check-in-1',
+    status: 'active',
+    cityId: KARACHI.id,
+    routeShortName: 'R1',
+    headsign: 'Tower',
+    vehicleLabel: null,
+    destinationName: 'Tower',
+    destinationNameTranslations: {},
+    destinationLat: 24.8494,
+    destinationLng: 66.9973,
+    expectedArrivalAt: toIsoTime(Date.now() + HOUR_MS / 2),
+  } as const;
+}
+
+export function createOwnCheckIn(changes: Partial<OwnCheckIn> = {}): OwnCheckIn {
+  return {
+    ...createCheckInTrip(),
+    deadlineAt: toIsoTime(Date.now() + 0.75 * HOUR_MS),
+    overdueAt: null,
+    watcherIds: [AMNA.userId],
+    ...changes,
+  };
+}
+
+export function createWatchedCheckIn(changes: Partial<WatchedCheckIn> = {}): WatchedCheckIn {
+  return { ...createCheckInTrip(), riderId: AMNA.userId, batteryLevel: null, ...changes };
 }

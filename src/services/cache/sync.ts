@@ -50,8 +50,10 @@ export function startCacheSync(context: ServiceContext, queries: Queries): Unsub
   }
 
   function poll(): void {
-    const { isSocketConnected } = store.getState().connection;
-    const livePrefixes = isSocketConnected ? [] : LIVE_QUERY_KEYS.map((key) => key[0]);
+    const { isSocketConnected, isServerReachable } = store.getState().connection;
+    // Only a response clears "unreachable", so that state polls even with a connected socket.
+    const livePrefixes =
+      isSocketConnected && isServerReachable ? [] : LIVE_QUERY_KEYS.map((key) => key[0]);
     void queryClient.refetchQueries(
       {
         type: 'active',

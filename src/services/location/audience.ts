@@ -1,5 +1,5 @@
 import { queryKeys } from '@/lib/queryKeys';
-import type { Contact, OutgoingShare } from '@/services/api/types';
+import type { OutgoingShare } from '@/services/api/types';
 import { onQueryDataChange } from '@/services/cache/queryClient';
 import type { ServiceContext } from '@/services/context';
 import type { Unsubscribe } from '@/services/device/types';
@@ -16,9 +16,12 @@ function getConfirmedShares({ queryClient }: ServiceContext): OutgoingShare[] {
 /** Her unexpired shares, with the queued writes applied. A trip check-in is among them. */
 function listShares(context: ServiceContext): ShareView[] {
   const { store, queryClient, clock } = context;
-  const contacts = queryClient.getQueryData<Contact[]>(queryKeys.contacts) ?? [];
   return projectShares(
-    { shares: getConfirmedShares(context), contacts },
+    {
+      shares: getConfirmedShares(context),
+      contacts: queryClient.getQueryData(queryKeys.contacts),
+      checkIns: queryClient.getQueryData(queryKeys.openCheckIns),
+    },
     selectQueuedWrites(store.getState()),
     clock.getServerNow(),
   );
@@ -54,5 +57,6 @@ export function onAudienceChange(context: ServiceContext, listener: () => void):
   return combineUnsubscribes([
     context.store.subscribe(listener),
     onQueryDataChange(context.queryClient, queryKeys.outgoingShares, listener),
+    onQueryDataChange(context.queryClient, queryKeys.openCheckIns, listener),
   ]);
 }

@@ -101,11 +101,14 @@ export function createLocationReporter(
   }
 
   return {
-    start: () =>
-      combineUnsubscribes([
+    start() {
+      grantIds = listGrantIds(context);
+      lastGrantAtMs = Date.now();
+      return combineUnsubscribes([
         onAudienceChange(context, handleChange),
         onConnectivityRegained(store, retryFailedPoint),
-      ]),
+      ]);
+    },
     waitUntilIdle: async () => activeReport ?? undefined,
   };
 }

@@ -17,6 +17,7 @@ function getIntent(data: unknown): NavigationIntent | null {
     case 'alert_resolved':
       return alertId ? { kind: 'incomingAlert', alertId } : null;
     case 'check_in_started':
+    case 'check_in_extended':
     case 'check_in_overdue':
     case 'check_in_ended':
       return riderId ? { kind: 'contactMap', userId: riderId } : null;

@@ -88,7 +88,7 @@ const handlers: Handlers = {
 
   async resolveAlert({ api, queryClient }, { alertId }) {
     await resolveAlert(api, alertId);
-    void queryClient.cancelQueries({ queryKey: queryKeys.openAlerts });
+    refreshQueries(queryClient, queryKeys.openAlerts);
   },
 
   async acknowledgeAlert({ api, queryClient }, { alertId }) {

@@ -38,7 +38,8 @@ export function createOutbox(context: ServiceContext, waitUntilSaved: () => Prom
   const submissions = new Map<string, (refusal: AppError | null) => void>();
   let alertAttempt: { entry: OutboxEntry; startedAtMs: number; result: Promise<unknown> } | null =
     null;
-  let activeDrain: Promise<void> | null = null;
+  let lastDrain = Promise.resolve();
+  let isDrainScheduled = false;
   let lastFlushAtMs = 0;
 
   const getEntries = (): OutboxEntry[] => store.getState().outbox.entries;
@@ -103,12 +104,22 @@ export function createOutbox(context: ServiceContext, waitUntilSaved: () => Prom
     }
   }
 
+  /** Drains run one at a time, and callers share the next one that has not begun. */
+  function scheduleDrain(): Promise<void> {
+    if (isDrainScheduled) return lastDrain;
+    isDrainScheduled = true;
+    lastDrain = lastDrain.then(() => {
+      isDrainScheduled = false;
+      return drainQueue();
+    });
+    return lastDrain;
+  }
+
   async function flush(): Promise<void> {
     if (!store.getState().session.isSignedIn) return;
     lastFlushAtMs = Date.now();
     await attemptAlert();
-    activeDrain ??= drainQueue().finally(() => (activeDrain = null));
-    await activeDrain;
+    await scheduleDrain();
   }
 
   function queueWrite(write: Write): string {

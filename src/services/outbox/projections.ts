@@ -1,4 +1,4 @@
-import type { Contact, OutgoingShare, User } from '@/services/api/types';
+import type { Contact, OpenCheckIns, OutgoingShare, User } from '@/services/api/types';
 
 import { filterWrites, UNLINKING_WRITE_KINDS, type Write } from './writes';
 
@@ -90,20 +90,28 @@ function applyShareWrite(shares: ShareView[], write: Write): ShareView[] {
   return [...remainingShares, { viewerId, expiresAtMs, isTripOnly: false, isWaiting: true }];
 }
 
+function isUnexpired(expiresAtMs: number | null, serverNowMs: number): boolean {
+  return expiresAtMs === null || expiresAtMs > serverNowMs;
+}
+
 export function projectShares(
-  confirmed: { shares: OutgoingShare[]; contacts: Contact[] },
+  confirmed: { shares?: OutgoingShare[]; contacts?: Contact[]; checkIns?: OpenCheckIns },
   writes: Write[],
   serverNowMs: number,
 ): ShareView[] {
-  const unlinkedUserIds = listUnlinkedUserIds(confirmed.contacts, writes);
-  const shares = confirmed.shares.map<ShareView>(({ viewerId, expiresAt, isTripOnly }) => ({
-    viewerId,
-    expiresAtMs: expiresAt ? Date.parse(expiresAt) : null,
-    isTripOnly,
-    isWaiting: false,
-  }));
+  const unlinkedUserIds = listUnlinkedUserIds(confirmed.contacts ?? [], writes);
+  const watcherIds = confirmed.checkIns?.own?.watcherIds ?? [];
+
+  function toShareView({ viewerId, expiresAt, isTripOnly }: OutgoingShare): ShareView {
+    const expiresAtMs = expiresAt ? Date.parse(expiresAt) : null;
+    // A watcher keeps seeing the trip after her own share expires.
+    return !isUnexpired(expiresAtMs, serverNowMs) && watcherIds.includes(viewerId)
+      ? { viewerId, expiresAtMs: null, isTripOnly: true, isWaiting: false }
+      : { viewerId, expiresAtMs, isTripOnly, isWaiting: false };
+  }
+
   return writes
-    .reduce(applyShareWrite, shares)
+    .reduce(applyShareWrite, (confirmed.shares ?? []).map(toShareView))
     .filter(({ viewerId }) => !unlinkedUserIds.includes(viewerId))
-    .filter(({ expiresAtMs }) => expiresAtMs === null || expiresAtMs > serverNowMs);
+    .filter(({ expiresAtMs }) => isUnexpired(expiresAtMs, serverNowMs));
 }

@@ -46,7 +46,12 @@ const handlers: Handlers = {
   'alert:resolved': ({ queryClient }) => refreshQueries(queryClient, queryKeys.incomingAlerts),
   'contacts:changed': ({ queryClient }) => refreshQueries(queryClient, ...LIVE_QUERY_KEYS),
   'check-in:update': ({ queryClient }) =>
-    refreshQueries(queryClient, queryKeys.openCheckIns, queryKeys.outgoingShares),
+    refreshQueries(
+      queryClient,
+      queryKeys.openCheckIns,
+      queryKeys.outgoingShares,
+      queryKeys.incomingShares,
+    ),
   'session:revoked': ({ store }) => store.dispatch(sessionExpired()),
 };
 

@@ -16,7 +16,10 @@ export interface WatchedStop {
 }
 
 export interface RealtimeClient {
-  /** Keeps a socket open while she is signed in and the app is not in the background. */
+  /**
+   * Keeps a socket open while she is signed in and the app is in the foreground. A network that
+   * returns gets a new socket at once, without waiting for the backoff.
+   */
   start(): Unsubscribe;
   /** Resolves to null unless the server acknowledges the point, which is never buffered. */
   sendPoint(point: PointInput): Promise<PointReceipt | null>;
@@ -79,7 +82,10 @@ export function createRealtimeClient(
     start: () =>
       runWhile(
         store,
-        (state) => state.session.isSignedIn && state.device.appStatus !== 'background',
+        (state) =>
+          state.session.isSignedIn &&
+          state.connection.hasNetwork &&
+          state.device.appStatus !== 'background',
         connect,
       ),
     async sendPoint(point) {

@@ -61,8 +61,7 @@ export function createSessionService(
         language,
         isWomanRider: true,
       });
-      const { accountId } = store.getState().session;
-      if (accountId !== null && accountId !== user.id) await clearAccount();
+      if (store.getState().session.accountId !== user.id) await clearAccount();
       await tokenStore.setToken(token);
       queryClient.setQueryData(queryKeys.user, user);
       store.dispatch(signedIn(user.id));
