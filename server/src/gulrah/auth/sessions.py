@@ -19,8 +19,9 @@ LAST_USED_RESOLUTION = timedelta(hours=1)
 TOKEN_ALGORITHM = "HS256"
 
 
-def get_signing_key(settings: Settings) -> bytes:
-    return compute_keyed_hash(settings, "signing_key", "session_token")
+def get_signing_key(settings: Settings) -> jwt.Key:
+    key = compute_keyed_hash(settings, "signing_key", "session_token")
+    return jwt.Key.load(key, TOKEN_ALGORITHM)
 
 
 def encode_token(settings: Settings, session_id: UUID) -> str:
