@@ -1,6 +1,5 @@
 """Assembles the application from its routers, socket events, jobs and adapters."""
 
-import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -24,8 +23,9 @@ from gulrah.database import Database
 from gulrah.error_handlers import add_error_handlers
 from gulrah.errors import ErrorBody
 from gulrah.feeds.jobs import JOBS as FEED_JOBS
-from gulrah.jobs import Job, create_scheduler
-from gulrah.middleware import ResponseHeadersMiddleware
+from gulrah.jobs import Job, run_scheduler
+from gulrah.limits import RequestLimiter
+from gulrah.middleware import BodyLimitMiddleware, RateLimitMiddleware, ResponseHeadersMiddleware
 from gulrah.notifications.dispatcher import Dispatcher
 from gulrah.notifications.senders import AuthorityChannel, PushSender, SmsSender
 from gulrah.ratings.jobs import JOBS as RATING_JOBS
@@ -42,7 +42,8 @@ from gulrah.transit.socket_events import SOCKET_EVENTS as TRANSIT_SOCKET_EVENTS
 from gulrah.users.deletion_page import router as deletion_page_router
 from gulrah.users.router import router as users_router
 
-MAX_BODY_BYTES = 16 * 1024
+# Frees the pool when PostgreSQL stops answering without closing its connections.
+STATEMENT_TIMEOUT_S = 30
 
 API_ROUTERS = (
     auth_router,
@@ -78,8 +79,9 @@ def create_app(
     """Return the application. Without a `push_sender`, contacts are texted."""
     context = AppContext(
         settings=settings,
-        database=Database(str(settings.database_url), clock),
+        database=Database(str(settings.database_url), clock, STATEMENT_TIMEOUT_S),
         gateway=RealtimeGateway(settings),
+        limiter=RequestLimiter(clock, settings.requests_per_minute),
         sms_sender=sms_sender,
         push_sender=push_sender,
         authority_channel=authority_channel,
@@ -88,14 +90,18 @@ def create_app(
         title="Gulrah",
         version=version("gulrah"),
         lifespan=run_background_tasks,
-        max_body_size=MAX_BODY_BYTES,
         generate_unique_id_function=lambda route: route.name,
         # The documentation pages load scripts from other hosts.
         docs_url=None,
         redoc_url=None,
+        # Its spans and logs hold full paths and exception messages.
+        telemetry={"tracing": False, "metrics": False, "logs": False, "auto_configure": False},
     )
     app.state.context = context
     app.state.dispatcher = Dispatcher(context, COMPOSERS)
+    app.add_middleware(BodyLimitMiddleware)
+    if settings.requests_per_minute:
+        app.add_middleware(RateLimitMiddleware, context=context)
     app.add_middleware(ResponseHeadersMiddleware, clock=clock)
     add_error_handlers(app)
     app.include_router(create_api_router())
@@ -119,11 +125,6 @@ def create_api_router() -> APIRouter:
 async def run_background_tasks(app: FastAPI) -> AsyncIterator[None]:
     context: AppContext = app.state.context
     dispatcher: Dispatcher = app.state.dispatcher
-    scheduler = create_scheduler(context, JOBS)
-    scheduler.start()
-    dispatch_task = asyncio.create_task(dispatcher.run())
-    yield
-    scheduler.shutdown()
-    dispatch_task.cancel()
-    await dispatcher.wait_for_attempts()
+    async with context.gateway.run(), dispatcher.run(), run_scheduler(context, JOBS):
+        yield
     await context.database.close()

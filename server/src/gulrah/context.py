@@ -7,6 +7,7 @@ from dataclasses import dataclass, field
 
 from gulrah.auth.sessions import get_session_ids
 from gulrah.database import Database
+from gulrah.limits import RequestLimiter
 from gulrah.notifications.senders import AuthorityChannel, PushSender, SmsSender
 from gulrah.realtime.gateway import RealtimeGateway
 from gulrah.settings import Settings
@@ -18,6 +19,7 @@ class AppContext:
     settings: Settings
     database: Database
     gateway: RealtimeGateway
+    limiter: RequestLimiter
     sms_sender: SmsSender
     push_sender: PushSender | None
     authority_channel: AuthorityChannel

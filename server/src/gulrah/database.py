@@ -8,14 +8,17 @@ from enum import StrEnum
 from typing import Any, ClassVar
 
 import asyncpg
-from sqlalchemy import DateTime, Enum, MetaData, NullPool, Text, func, select
+from sqlalchemy import DateTime, Enum, MetaData, Text, event, func, select
+from sqlalchemy.exc import DisconnectionError
 from sqlalchemy.ext.asyncio import AsyncEngine, async_sessionmaker, create_async_engine
 from sqlalchemy.orm import DeclarativeBase
+from sqlalchemy.pool import ConnectionPoolEntry
 
 from gulrah.clock import Clock, get_utc_now
 from gulrah.unit_of_work import UnitOfWork
 
 POOL_SIZE = 10
+LOCK_POOL_SIZE = 3
 CONNECT_TIMEOUT_S = 10
 
 
@@ -41,22 +44,39 @@ class Base(DeclarativeBase):
     }
 
 
-def create_engine(url: str, **options: Any) -> AsyncEngine:
+def create_engine(url: str, statement_timeout_s: float | None, **options: Any) -> AsyncEngine:
     """Return an engine for a plain `postgresql://` URL, with libpq parameters such as sslmode."""
-    return create_async_engine(
+    engine = create_async_engine(
         "postgresql+asyncpg://",
-        async_creator=lambda: asyncpg.connect(url, timeout=CONNECT_TIMEOUT_S),
+        async_creator=lambda: asyncpg.connect(
+            url, timeout=CONNECT_TIMEOUT_S, command_timeout=statement_timeout_s
+        ),
         hide_parameters=True,  # Parameters hold phone numbers and coordinates.
         **options,
     )
+    event.listen(engine.sync_engine, "checkout", reject_closed_connection)
+    return engine
+
+
+def reject_closed_connection(
+    _connection: object, entry: ConnectionPoolEntry, _proxy: object
+) -> None:
+    """Have the pool replace a connection that PostgreSQL closed, without a ping's round trips."""
+    if entry.driver_connection is None or entry.driver_connection.is_closed():
+        raise DisconnectionError("PostgreSQL closed the pooled connection")
 
 
 class Database:
-    def __init__(self, url: str, clock: Clock = get_utc_now) -> None:
+    def __init__(
+        self, url: str, clock: Clock = get_utc_now, statement_timeout_s: float | None = None
+    ) -> None:
         self.url = url
         self.clock = clock
-        self.engine = create_engine(url, pool_size=POOL_SIZE, max_overflow=0)
-        self._lock_engine = create_engine(url, poolclass=NullPool)
+        self.engine = create_engine(url, statement_timeout_s, pool_size=POOL_SIZE, max_overflow=0)
+        # A lock holds its connection for as long as its job runs.
+        self._lock_engine = create_engine(
+            url, statement_timeout_s, pool_size=LOCK_POOL_SIZE, max_overflow=-1
+        )
         self._create_session = async_sessionmaker(self.engine, expire_on_commit=False)
         # The pool does not serve its waiters in order, which starves some under load.
         self._pool_semaphore = asyncio.Semaphore(POOL_SIZE)

@@ -4,6 +4,7 @@ from collections.abc import AsyncIterator
 from typing import Annotated
 
 from fastapi import Depends, Request
+from fastapi.requests import HTTPConnection
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from gulrah.auth.sessions import authenticate_session, decode_token
@@ -43,8 +44,9 @@ async def get_current_user(
 CurrentUser = Annotated[User, Depends(get_current_user)]
 
 
-async def get_client_address(request: Request) -> str:
-    return request.client.host if request.client else "unknown"
+async def get_client_address(connection: HTTPConnection) -> str:
+    """uvicorn takes this from X-Forwarded-For only when the peer is in TRUSTED_PROXIES."""
+    return connection.client.host if connection.client else "unknown"
 
 
 ClientAddress = Annotated[str, Depends(get_client_address)]

@@ -40,6 +40,8 @@ def add_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(OSError)
     @app.exception_handler(asyncpg.OperatorInterventionError)
+    @app.exception_handler(asyncpg.PostgresConnectionError)
+    @app.exception_handler(asyncpg.TooManyConnectionsError)
     async def handle_connect_error(_request: Request, error: Exception) -> Response:
         logger.error("database_unavailable", error_type=type(error).__name__)
         return build_error_response(
@@ -51,3 +53,9 @@ def add_error_handlers(app: FastAPI) -> None:
         if not error.connection_invalidated:
             raise error
         return await handle_connect_error(request, error)
+
+    # Starlette raises the error again after this response, and the server logs it.
+    @app.exception_handler(Exception)
+    async def handle_unexpected_error(_request: Request, _error: Exception) -> Response:
+        body = ErrorBody(code=ErrorCode.SERVICE_UNAVAILABLE, message="the request failed")
+        return JSONResponse(body.model_dump(exclude_none=True), 500)

@@ -1,6 +1,8 @@
 """Periodic background jobs."""
 
-from collections.abc import Awaitable, Callable, Iterable
+import asyncio
+from collections.abc import AsyncIterator, Awaitable, Callable, Iterable
+from contextlib import asynccontextmanager
 from dataclasses import dataclass
 from datetime import UTC, datetime
 
@@ -33,17 +35,33 @@ async def run_job(context: AppContext, job: Job) -> None:
         logger.exception("job_failed", job=name)
 
 
-def create_scheduler(context: AppContext, jobs: Iterable[Job]) -> AsyncIOScheduler:
-    """Return a scheduler that runs each job at start and then every `interval_s`."""
+@asynccontextmanager
+async def run_scheduler(context: AppContext, jobs: Iterable[Job]) -> AsyncIterator[None]:
+    """Run each job at entry and then every `interval_s`. Exit cancels the running jobs."""
+    # APScheduler cannot wait for the jobs that it cancels, so the tasks are kept here.
+    task_by_job: dict[Job, asyncio.Task[None]] = {}
+
+    async def start_job(job: Job) -> None:
+        if scheduler.running and (job not in task_by_job or task_by_job[job].done()):
+            task_by_job[job] = asyncio.create_task(run_job(context, job))
+
     scheduler = AsyncIOScheduler(timezone=UTC)
     for job in jobs:
         scheduler.add_job(
-            run_job,
+            start_job,
             "interval",
-            args=(context, job),
+            args=(job,),
             name=job.run.__name__,
             seconds=job.interval_s,
             next_run_time=datetime.now(UTC),
             misfire_grace_time=None,  # A late run still happens; the default drops it after 1 s.
         )
-    return scheduler
+    scheduler.start()
+    try:
+        yield
+    finally:
+        scheduler.shutdown()
+        await asyncio.sleep(0)  # The shutdown takes effect in the event loop's next iteration.
+        for task in task_by_job.values():
+            task.cancel()
+        await asyncio.gather(*task_by_job.values(), return_exceptions=True)

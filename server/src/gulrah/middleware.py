@@ -1,11 +1,22 @@
 """ASGI middleware."""
 
+from fastapi.security.utils import get_authorization_scheme_param
 from starlette.datastructures import MutableHeaders
+from starlette.exceptions import HTTPException
+from starlette.requests import HTTPConnection
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
+from gulrah.auth.sessions import decode_token
 from gulrah.clock import Clock
+from gulrah.context import AppContext
+from gulrah.dependencies import get_client_address
+from gulrah.error_handlers import build_error_response
+from gulrah.errors import ApiError
+from gulrah.limits import MAX_BODY_BYTES
 
 SERVER_TIME_HEADER = "X-Server-Time"
+# No rate limit stands between an alert and its recipients.
+UNLIMITED_PATH_PREFIXES = ("/v1/alerts", "/a/", "/health/")
 
 
 class ResponseHeadersMiddleware:
@@ -26,3 +37,49 @@ class ResponseHeadersMiddleware:
             await send(message)
 
         await self.app(scope, receive, send_with_headers)
+
+
+class BodyLimitMiddleware:
+    """Unlike FastAPI's `max_body_size`, this refuses with an `ErrorBody` and the usual headers."""
+
+    def __init__(self, app: ASGIApp) -> None:
+        self.app = app
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        byte_count = 0
+
+        async def receive_within_limit() -> Message:
+            nonlocal byte_count
+            message = await receive()
+            byte_count += len(message.get("body", b""))
+            if byte_count > MAX_BODY_BYTES:
+                raise HTTPException(413, f"the body is larger than {MAX_BODY_BYTES} bytes")
+            return message
+
+        await self.app(scope, receive_within_limit, send)
+
+
+class RateLimitMiddleware:
+    """Counts a request against its session, or without a valid token against its address."""
+
+    def __init__(self, app: ASGIApp, context: AppContext) -> None:
+        self.app = app
+        self.context = context
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        if scope["type"] != "lifespan" and not scope["path"].startswith(UNLIMITED_PATH_PREFIXES):
+            try:
+                await self.count_request(HTTPConnection(scope))
+            except ApiError as error:
+                await build_error_response(error)(scope, receive, send)
+                return
+        await self.app(scope, receive, send)
+
+    async def count_request(self, connection: HTTPConnection) -> None:
+        _scheme, token = get_authorization_scheme_param(connection.headers.get("Authorization"))
+        try:
+            session_id = decode_token(self.context.settings, token)
+        except ApiError:
+            self.context.limiter.count_anonymous_request(await get_client_address(connection))
+        else:
+            self.context.limiter.count_session_request(session_id)

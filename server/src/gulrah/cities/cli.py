@@ -1,9 +1,12 @@
+import asyncio
 from typing import Annotated
 
 import typer
 
 from gulrah.cities import service
+from gulrah.cities.authority_check import build_test_record, send_test_record
 from gulrah.cities.schemas import CityConfig
+from gulrah.clock import get_utc_now
 from gulrah.commands import run_in_transaction
 
 app = typer.Typer(help="Manage cities.", no_args_is_help=True)
@@ -84,3 +87,14 @@ def show_secret(city_id: str) -> None:
     """Print the secret with which the city's authority verifies webhook signatures."""
     city = run_in_transaction(lambda uow: service.get_city(uow, city_id=city_id))
     typer.echo(city.authority_secret)
+
+
+@app.command("test-authority")
+def check_authority(city_id: str) -> None:
+    """Send the city's authority a record that is marked as a test."""
+    city = run_in_transaction(lambda uow: service.get_city(uow, city_id=city_id))
+    record = build_test_record(city, get_utc_now())
+    if not asyncio.run(send_test_record(city, record)):
+        raise SystemExit(f"Error: the authority of {city_id} did not accept the test record")
+    typer.echo(f"The authority of {city_id} accepted test alert {record.alert_id}.")
+    typer.echo("Ask the desk to read that id back: only that shows that someone is watching.")

@@ -1,7 +1,8 @@
 """Claims due notifications and runs their attempts concurrently."""
 
 import asyncio
-from contextlib import suppress
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager, suppress
 from datetime import timedelta
 
 import structlog
@@ -27,16 +28,32 @@ class Dispatcher:
         self.tasks_by_channel: dict[Channel, set[asyncio.Task[None]]] = {
             channel: set() for channel in Channel
         }
+        self.is_stopping = False
 
-    async def run(self) -> None:
+    @asynccontextmanager
+    async def run(self) -> AsyncIterator[None]:
+        """Exit dispatches what the last requests queued, and waits for every attempt."""
+        task = asyncio.create_task(self._dispatch_until_stopped())
+        try:
+            yield
+        finally:
+            self.is_stopping = True
+            self.context.dispatch_signal.set()
+            await task
+            await self.wait_for_attempts()
+
+    async def _dispatch_until_stopped(self) -> None:
         """Dispatch after each commit that queued a notification, and poll for retries."""
         signal = self.context.dispatch_signal
         while True:
             signal.clear()
+            is_last_round = self.is_stopping
             try:
                 await self.start_due_attempts()
             except Exception:
                 logger.exception("dispatch_failed")
+            if is_last_round:
+                return
             with suppress(TimeoutError):
                 await asyncio.wait_for(signal.wait(), POLL_INTERVAL_S)
 

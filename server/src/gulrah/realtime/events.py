@@ -42,6 +42,7 @@ def add_socket_handlers(context: AppContext, events: Iterable[SocketEvent[Any]])
         token = auth.get("token") if isinstance(auth, dict) else None
         try:
             session_id = decode_token(context.settings, str(token))
+            context.limiter.count_session_request(session_id)
             async with context.begin() as uow:
                 await authenticate_session(uow, session_id=session_id)
         except ApiError as error:
@@ -78,20 +79,21 @@ async def handle_event(
 async def run_handler(
     context: AppContext, event: SocketEvent[Any], socket_id: str, data: object
 ) -> BaseModel | None:
+    session_id = context.gateway.session_id_by_socket_id.get(socket_id)
+    if session_id is None:
+        raise ApiError(ErrorCode.SERVICE_UNAVAILABLE, "the socket is disconnected")
+    context.limiter.count_session_request(session_id)
     try:
         body = event.body_class.model_validate(data)
     except ValidationError as error:
         raise ApiError.from_validation_error(error) from None
-    session_id = context.gateway.session_id_by_socket_id.get(socket_id)
-    if session_id is None:
-        raise ApiError(ErrorCode.SERVICE_UNAVAILABLE, "the socket is disconnected")
     async with context.begin() as uow:
         user = await authenticate_session(uow, session_id=session_id)
         return await event.handle(SocketRequest(context, uow, user, socket_id), body)
 
 
 async def disconnect_revoked_sockets(context: AppContext) -> None:
-    """Close this process's sockets whose session expired or was revoked in another process."""
+    """Close this process's sockets whose session expired, or was revoked while Redis was down."""
     session_ids = set(context.gateway.session_id_by_socket_id.values())
     async with context.begin() as uow:
         live_session_ids = await filter_live_session_ids(uow, session_ids=session_ids)
