@@ -11,9 +11,8 @@ from gulrah.geo import METERS_PER_DEGREE, compute_meters_per_lng_degree
 Floats = NDArray[np.float64]
 
 MIN_SEGMENT_LENGTH_M = 0.001
+TOLERANCE_M = 0.01
 MAX_VEHICLE_OFFSET_M = 300
-# GPS error plus the width of a divided road: passes within this margin are indistinguishable.
-AMBIGUITY_MARGIN_M = 50
 
 
 @dataclass(frozen=True)
@@ -21,6 +20,7 @@ class Projection:
     """The point of a path that is locally nearest to a coordinate."""
 
     distance_m: float
+    offset_m: float
     bearing_deg: float
 
 
@@ -46,22 +46,15 @@ class Polyline:
         # A long segment stands for a road whose bends are unknown, so it tolerates more.
         is_on_path = offsets_m <= np.maximum(MAX_VEHICLE_OFFSET_M, self._lengths_m / 2)
         is_on_path &= self._lengths_m > MIN_SEGMENT_LENGTH_M
-        segments = np.flatnonzero(is_on_path)
-        if not segments.size:
-            return []
-        segments = segments[offsets_m[segments] <= offsets_m[segments].min() + AMBIGUITY_MARGIN_M]
         # A projection clamped to a vertex is no local minimum if the adjacent segment is nearer.
-        padded_offsets_m = np.concatenate(([np.inf], offsets_m, [np.inf]))
-        is_at_start = distances_m == self.point_distances_m[:-1]
-        is_at_end = distances_m == self.point_distances_m[:-1] + self._lengths_m
-        is_dominated = (is_at_start & (padded_offsets_m[:-2] < offsets_m - 0.01)) | (
-            is_at_end & (padded_offsets_m[2:] < offsets_m - 0.01)
-        )
+        padded_offsets_m = np.concatenate(([np.inf], offsets_m, [np.inf])) + TOLERANCE_M
+        is_at_start = distances_m < self.point_distances_m[:-1] + TOLERANCE_M
+        is_at_end = distances_m > self.point_distances_m[1:] - TOLERANCE_M
+        is_dominated = is_at_start & (padded_offsets_m[:-2] < offsets_m)
+        is_dominated |= is_at_end & (padded_offsets_m[2:] < offsets_m)
         bearings_deg = np.degrees(np.arctan2(self._dx, self._dy)) % 360
-        return [
-            Projection(float(distances_m[segment]), float(bearings_deg[segment]))
-            for segment in segments[~is_dominated[segments]]
-        ]
+        projections = np.column_stack((distances_m, offsets_m, bearings_deg))
+        return [Projection(*row) for row in projections[is_on_path & ~is_dominated].tolist()]
 
     def locate_stops(self, lats: Floats, lngs: Floats) -> tuple[Floats, Floats]:
         """Return each stop's distance along the path and its offset from the path.

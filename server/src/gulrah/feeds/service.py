@@ -1,4 +1,4 @@
-"""Imports a city's GTFS Schedule zip and GTFS-Realtime messages."""
+"""Imports a city's GTFS Schedule zip."""
 
 import asyncio
 import hashlib
@@ -7,15 +7,18 @@ from dataclasses import dataclass
 from datetime import date
 from pathlib import Path
 
-from sqlalchemy import exists, func, select
+from sqlalchemy import delete, exists, select
 
 from gulrah.cities.service import get_city
 from gulrah.database import Database
 from gulrah.feeds.errors import FeedError
+from gulrah.feeds.locks import lock_feed
 from gulrah.feeds.schedule.storage import replace_timetable
 from gulrah.feeds.schedule.timetable import Timetable, parse_timetable
 from gulrah.transit.models import Feed, ServiceDay
 from gulrah.unit_of_work import UnitOfWork
+
+MAX_PRINTED_WARNING_COUNT = 20
 
 
 @dataclass(frozen=True)
@@ -27,6 +30,17 @@ class ScheduleSummary:
     first_date: date
     last_date: date
     warnings: list[str]
+
+    def format(self) -> str:
+        lines = [f"Warning: {warning}." for warning in self.warnings[:MAX_PRINTED_WARNING_COUNT]]
+        if len(self.warnings) > len(lines):
+            lines.append(f"{len(self.warnings) - len(lines)} more warnings are not shown.")
+        lines.append(
+            f"Imported {self.stop_count} stops, {self.route_count} routes, {self.trip_count} trips "
+            f"and {self.stop_time_count} stop times, "
+            f"with service from {self.first_date} to {self.last_date}."
+        )
+        return "\n".join(lines)
 
 
 async def import_schedule(
@@ -57,11 +71,9 @@ async def import_schedule(
         if not allows_service_gap:
             await _check_no_service_gap(uow, city_id, timetable)
         await replace_timetable(uow, city=await get_city(uow, city_id=city_id), timetable=timetable)
-        await uow.session.merge(
-            Feed(
-                city_id=city_id, timezone=timetable.timezone, checksum=checksum, imported_at=uow.now
-            )
-        )
+        # The validators of an earlier download do not describe this file.
+        await uow.session.execute(delete(Feed).where(Feed.city_id == city_id))
+        uow.session.add(Feed(city_id=city_id, checksum=checksum, imported_at=uow.now))
     return ScheduleSummary(
         stop_count=len(timetable.stops),
         route_count=len(timetable.routes),
@@ -76,12 +88,6 @@ async def import_schedule(
 def compute_checksum(path: Path) -> str:
     with path.open("rb") as file:
         return hashlib.file_digest(file, "sha256").hexdigest()
-
-
-async def lock_feed(uow: UnitOfWork, *, city_id: str) -> None:
-    """Wait for the city's other imports, and exclude them until the transaction ends."""
-    lock_key = func.hashtextextended(f"feed:{city_id}", 0)
-    await uow.session.execute(select(func.pg_advisory_xact_lock(lock_key)))
 
 
 async def _check_no_service_gap(uow: UnitOfWork, city_id: str, timetable: Timetable) -> None:

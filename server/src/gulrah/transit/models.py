@@ -23,7 +23,6 @@ class Feed(Base):
     __tablename__ = "feeds"
 
     city_id: Mapped[str] = mapped_column(ForeignKey("cities.id"), primary_key=True)
-    timezone: Mapped[str]
     checksum: Mapped[str]
     imported_at: Mapped[datetime]
     # The validators of the last download, and the URL for which they hold.

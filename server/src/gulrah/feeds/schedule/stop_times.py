@@ -20,11 +20,11 @@ from gulrah.feeds.schedule.values import (
     parse_text,
     parse_time,
 )
+from gulrah.transit.service_days import SECONDS_PER_DAY
 
 Integers = NDArray[np.int32]
 
 FILE_NAME = "stop_times.txt"
-SECONDS_PER_DAY = 86_400
 HAS_PICKUP_BY_TYPE = {0: True, 1: False, 2: True, 3: True}
 
 

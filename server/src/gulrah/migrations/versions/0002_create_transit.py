@@ -139,7 +139,6 @@ def upgrade() -> None:
     op.create_table(
         "feeds",
         sa.Column("city_id", sa.Text(), nullable=False),
-        sa.Column("timezone", sa.Text(), nullable=False),
         sa.Column("checksum", sa.Text(), nullable=False),
         sa.Column("imported_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("source_url", sa.Text(), nullable=True),
