@@ -26,6 +26,7 @@ import { ReadinessScreen } from '@/screens/ReadinessScreen';
 import { ScheduleScreen } from '@/screens/ScheduleScreen';
 import { StartTripScreen } from '@/screens/StartTripScreen';
 import { StopDetailScreen } from '@/screens/StopDetailScreen';
+import { StopScheduleScreen } from '@/screens/StopScheduleScreen';
 import { VerifyCodeScreen } from '@/screens/VerifyCodeScreen';
 import { WelcomeScreen } from '@/screens/WelcomeScreen';
 import { colors } from '@/theme/colors';
@@ -95,6 +96,7 @@ export function RootNavigator({ sessionStatus }: RootNavigatorProps): ReactEleme
             />
             <Stack.Screen name="StopDetail" component={StopDetailScreen} />
             <Stack.Screen name="Schedule" component={ScheduleScreen} />
+            <Stack.Screen name="StopSchedule" component={StopScheduleScreen} />
             <Stack.Screen name="StartTrip" component={StartTripScreen} />
             <Stack.Screen name="AddContact" component={AddContactScreen} />
             <Stack.Screen name="ContactMap" component={ContactMapScreen} />

@@ -14,14 +14,15 @@ type AlertParams = { isPractice?: boolean } | undefined;
 
 export type RootStackParamList = {
   Welcome: undefined;
-  VerifyCode: { phone: string; resendAfterS: number };
+  VerifyCode: { phone: string; formattedPhone: string; resendAfterS: number };
   ProfileSetup: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   AlertConfirm: AlertParams;
   AlertActive: AlertParams;
   IncomingAlert: { alertId: string };
   StopDetail: { stopId: string };
-  Schedule: { routeId?: string; directionId?: number; stopId?: string } | undefined;
+  Schedule: { routeId?: string; stopId?: string } | undefined;
+  StopSchedule: { routeId: string; directionId: string; stopId: string };
   StartTrip: { stopId: string };
   AddContact: undefined;
   ContactMap: { userId: string };

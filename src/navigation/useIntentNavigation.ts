@@ -20,7 +20,7 @@ export function useIntentNavigation(
     }
     switch (intent.kind) {
       case 'incomingAlert':
-        navigation.navigate('IncomingAlert', { alertId: intent.alertId });
+        navigation.navigate('IncomingAlert', { alertId: intent.alertId }, { pop: true });
         break;
       case 'ownAlert':
         navigation.navigate('AlertActive', undefined, { pop: true });

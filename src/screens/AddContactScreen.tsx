@@ -11,14 +11,14 @@ import { Button } from '@/components/ui/Button';
 import { PhoneField } from '@/components/ui/PhoneField';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
+import { useGoBackWhen } from '@/hooks/useGoBackWhen';
 import { useOutbox } from '@/hooks/useOutbox';
 import { useToast } from '@/hooks/useToast';
 import { phoneSchema } from '@/lib/validation';
-import type { ScreenProps } from '@/navigation/routes';
 
 const formSchema = z.object({ phone: phoneSchema });
 
-export function AddContactScreen({ navigation }: ScreenProps<'AddContact'>): ReactElement {
+export function AddContactScreen(): ReactElement {
   const { t } = useTranslation();
   const { submit } = useOutbox();
   const showToast = useToast();
@@ -30,12 +30,9 @@ export function AddContactScreen({ navigation }: ScreenProps<'AddContact'>): Rea
     mutationFn: (phone: string) => submit({ kind: 'addContact', phone }),
     onSuccess: (result) => {
       showToast(result === 'sent' ? t('contacts.add.sent') : t('contacts.add.queued'));
-      // She may have opened Alert while the request ran.
-      if (navigation.isFocused()) {
-        navigation.goBack();
-      }
     },
   });
+  useGoBackWhen(request.isSuccess);
   const submitForm = handleSubmit(({ phone }) => request.mutate(phone));
 
   return (

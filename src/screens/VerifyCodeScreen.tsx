@@ -20,7 +20,7 @@ import { spacing } from '@/theme/metrics';
 const formSchema = z.object({ code: codeSchema });
 
 export function VerifyCodeScreen({ route }: ScreenProps<'VerifyCode'>): ReactElement {
-  const { phone, resendAfterS } = route.params;
+  const { phone, formattedPhone, resendAfterS } = route.params;
   const { t } = useTranslation();
   const { signIn } = useAuth();
   const { control, handleSubmit } = useForm({
@@ -48,7 +48,7 @@ export function VerifyCodeScreen({ route }: ScreenProps<'VerifyCode'>): ReactEle
         <StatusHeader
           hasBackButton
           title={t('auth.code.title')}
-          subtitle={t('auth.code.sentTo', { phone })}
+          subtitle={t('auth.code.sentTo', { phone: formattedPhone })}
         />
       }
     >

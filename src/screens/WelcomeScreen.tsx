@@ -42,7 +42,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
           throw error;
         }
         // The code that was sent a moment ago is still valid.
-        return { phone, resendAfterS: retryAfterS };
+        return { phone, formattedPhone: phone, resendAfterS: retryAfterS };
       }
     },
     onSuccess: (params) => navigation.navigate('VerifyCode', params),

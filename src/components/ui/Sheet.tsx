@@ -34,6 +34,7 @@ export function Sheet({ isVisible, title, onClose, children }: SheetProps): Reac
       statusBarTranslucent
       navigationBarTranslucent
       animationType={isMotionReduced ? 'none' : 'fade'}
+      aria-modal
       aria-label={title}
       onRequestClose={onClose}
     >

@@ -10,6 +10,7 @@ import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { ProfileFields } from '@/features/profile/ProfileFields';
 import { useProfileForm } from '@/features/profile/useProfileForm';
+import { useGoBackWhen } from '@/hooks/useGoBackWhen';
 import { useToast } from '@/hooks/useToast';
 import type { User } from '@/services/api/types';
 
@@ -22,15 +23,12 @@ export function ProfileEditor({ user }: { user: User }): ReactElement {
     mutationFn: saveProfile,
     onSuccess: (result) => {
       showToast(result === 'sent' ? t('settings.profile.saved') : t('settings.profile.queued'));
-      // She may have opened Alert while the request ran.
-      if (navigation.isFocused()) {
-        navigation.goBack();
-      }
     },
   });
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const hasUnsavedChanges = form.formState.isDirty && (update.isIdle || update.isError);
   usePreventRemove(hasUnsavedChanges, ({ data }) => setBlockedAction(data.action));
+  useGoBackWhen(update.isSuccess);
 
   return (
     <>

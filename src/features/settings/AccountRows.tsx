@@ -11,6 +11,15 @@ import { useOwnAlert } from '@/hooks/useOwnAlert';
 import { useQueuedWrites } from '@/hooks/useQueuedWrites';
 import { useToast } from '@/hooks/useToast';
 
+// The session refuses to end while a block, a removal or a stop waits, so those are never lost.
+const DISCARDED_WRITE_KINDS = [
+  'addContact',
+  'acceptContact',
+  'unblockContact',
+  'updateProfile',
+  'submitRating',
+] as const;
+
 type AccountAction = 'signOut' | 'deleteAccount';
 
 export function AccountRows(): ReactElement {
@@ -49,15 +58,7 @@ function AccountActionSheet({ action, onClose }: AccountActionSheetProps): React
   const showToast = useToast();
   const auth = useAuth();
   const { alert, isResolveWaiting } = useOwnAlert();
-  const unsentCount = useQueuedWrites(
-    'addContact',
-    'acceptContact',
-    'blockContact',
-    'unblockContact',
-    'removeContact',
-    'updateProfile',
-    'submitRating',
-  ).length;
+  const unsentCount = useQueuedWrites(...DISCARDED_WRITE_KINDS).length;
   const isDeletion = action === 'deleteAccount';
   const mutation = useMutation({
     mutationFn: auth[action],

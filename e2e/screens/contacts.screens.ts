@@ -1,0 +1,91 @@
+import type { Page } from '@playwright/test';
+
+import { captureScreen } from '../support/capture';
+import { updateDevice } from '../support/device';
+import { failRequests, stallRequests } from '../support/requests';
+import { createPhoneNumber } from '../support/Rider';
+import { expect, test } from '../support/test';
+
+const LONG_NAME = 'Syeda Mahnoor Fatima Zehra Rizvi Hashmi';
+const CONTACTS_URL = '**/v1/contacts';
+
+function openContacts(page: Page): Promise<void> {
+  return page.getByRole('tab', { name: 'Contacts' }).click();
+}
+
+test('every status, and the sheets', async ({ createRider, openApp }) => {
+  const sana = await createRider();
+  await sana.linkTo(await createRider({ name: 'Amna' }));
+  const mehwish = await createRider({ name: 'Mehwish' });
+  await mehwish.request('POST', '/contacts', { phone: sana.phone });
+  await sana.request('POST', '/contacts', { phone: createPhoneNumber() });
+  const page = await openApp(sana);
+  await openContacts(page);
+  await expect(page.getByText('Pending')).toBeVisible();
+  await captureScreen(page, 'contacts/list');
+
+  await page.getByRole('button', { name: 'Amna Accepted' }).click();
+  await captureScreen(page, 'contacts/options');
+
+  await page.getByRole('button', { name: 'Block' }).click();
+  await captureScreen(page, 'contacts/block-confirmation');
+
+  await page.getByRole('button', { name: 'Block' }).click();
+  await expect(page.getByText('Blocked')).toBeVisible();
+  await captureScreen(page, 'contacts/blocked');
+});
+
+test('a long list with long and Urdu names', async ({ createRider, openApp }) => {
+  const sana = await createRider();
+  for (const name of [LONG_NAME, 'عائشہ صدیقی', 'Hira', 'Nimra', 'Zainab']) {
+    await sana.linkTo(await createRider({ name }));
+  }
+  const page = await openApp(sana);
+  await openContacts(page);
+  await expect(page.getByRole('group', { name: LONG_NAME })).toBeVisible();
+  await captureScreen(page, 'contacts/long');
+});
+
+test('empty, adding, and waiting offline', async ({ createRider, openApp }) => {
+  const sana = await createRider();
+  const page = await openApp(sana);
+  await openContacts(page);
+  await expect(page.getByText('Add someone you trust')).toBeVisible();
+  await captureScreen(page, 'contacts/empty');
+
+  await page.getByRole('button', { name: 'Add by phone number' }).click();
+  await captureScreen(page, 'contacts/add');
+
+  await page.getByLabel('Her mobile number').fill(sana.phone);
+  await page.getByRole('button', { name: 'Send request' }).click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'contacts/add-refused');
+
+  await updateDevice(page, { isAirplaneMode: true });
+  await page.getByLabel('Her mobile number').fill('0333 5550177');
+  await page.getByRole('button', { name: 'Send request' }).click();
+  await expect(page.getByText('Not sent yet')).toBeVisible();
+  await captureScreen(page, 'contacts/waiting');
+});
+
+test('loading', async ({ createRider, openApp }) => {
+  const page = await openApp(await createRider(), {
+    beforeLoad: (page) => stallRequests(page, CONTACTS_URL),
+  });
+  await openContacts(page);
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await captureScreen(page, 'contacts/loading');
+});
+
+test('error and offline', async ({ createRider, openApp }) => {
+  const page = await openApp(await createRider(), {
+    beforeLoad: (page) => failRequests(page, CONTACTS_URL),
+  });
+  await openContacts(page);
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+  await captureScreen(page, 'contacts/error');
+
+  await updateDevice(page, { isAirplaneMode: true });
+  await expect(page.getByRole('heading', { name: "You're offline" })).toBeVisible();
+  await captureScreen(page, 'contacts/offline');
+});
