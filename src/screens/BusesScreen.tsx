@@ -1,8 +1,22 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { NetworkView } from '@/features/buses/NetworkView';
+import { StopDirectory } from '@/features/buses/StopDirectory';
+import { useCityNetwork } from '@/hooks/useCityNetwork';
+import { useCurrentCity } from '@/hooks/useCurrentCity';
 
 export function BusesScreen(): ReactElement {
-  return <Screen header={<ScreenHeader title="Buses" />} />;
+  const { t } = useTranslation();
+  const city = useCurrentCity();
+  const query = useCityNetwork();
+  const subtitle = city && t('buses.subtitle', { city: city.name });
+
+  return (
+    <Screen header={<ScreenHeader title={t('buses.title')} subtitle={subtitle} />}>
+      <NetworkView query={query}>{(network) => <StopDirectory network={network} />}</NetworkView>
+    </Screen>
+  );
 }

@@ -1,8 +1,19 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { Screen } from '@/components/layout/Screen';
-import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { NetworkScreen } from '@/features/buses/NetworkScreen';
+import { RouteScheduleView } from '@/features/schedule/RouteScheduleView';
+import type { ScreenProps } from '@/navigation/routes';
 
-export function ScheduleScreen(): ReactElement {
-  return <Screen header={<ScreenHeader title="Schedule" />} />;
+export function ScheduleScreen({ route }: ScreenProps<'Schedule'>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <NetworkScreen title={t('buses.schedule.title')}>
+      {(network) =>
+        network.routes.length > 0 ? (
+          <RouteScheduleView key={network.city.id} network={network} {...route.params} />
+        ) : undefined
+      }
+    </NetworkScreen>
+  );
 }

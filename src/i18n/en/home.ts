@@ -1,1 +1,7 @@
-export const home = {} as const;
+export const home = {
+  mapLabel: 'Map of the stops around you',
+  yourPosition: 'You are here',
+  walk: '{{count}} min walk',
+  findStop: 'Find your stop',
+  searchByName: 'Search by name',
+} as const;

@@ -1,4 +1,10 @@
 import type { home as english } from '@/i18n/en/home';
 import type { Translation } from '@/i18n/translation';
 
-export const home: Translation<typeof english> = {};
+export const home: Translation<typeof english> = {
+  mapLabel: 'آپ کے آس پاس کے اسٹاپس کا نقشہ',
+  yourPosition: 'آپ یہاں ہیں',
+  walk: '{{count}} منٹ پیدل',
+  findStop: 'اپنا اسٹاپ ڈھونڈیں',
+  searchByName: 'نام سے تلاش کریں',
+};

@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import type { RouteSchedule } from '@/services/api/transit';
+import type { City } from '@/services/api/types';
+
+import { isScheduleExpired } from './departures';
+
+interface ScheduleHeaderProps {
+  schedule: RouteSchedule | undefined;
+  city: City;
+  nowMs: number;
+}
+
+/** Never calls an expired schedule today's, and names the time zone when the phone's differs. */
+export function ScheduleHeader({ schedule, city, nowMs }: ScheduleHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const isExpired = schedule !== undefined && isScheduleExpired(schedule, nowMs);
+  const isPhoneOnCityTime = -new Date(nowMs).getTimezoneOffset() * 60 === city.utcOffsetS;
+  return (
+    <ScreenHeader
+      title={isExpired ? t('buses.schedule.savedTitle') : t('buses.schedule.title')}
+      subtitle={isPhoneOnCityTime ? undefined : t('buses.schedule.cityTime', { city: city.name })}
+    />
+  );
+}
