@@ -33,6 +33,7 @@ class Environment:
         self.app = create_app(self.settings, self.clock, self.sms, self.push, self.authority)
         self.context = self.app.state.context
         self.database = self.context.database
+        self.dispatcher = self.app.state.dispatcher
         self.transport = httpx.ASGITransport(self.app)
         self.client = httpx.AsyncClient(transport=self.transport, base_url=BASE_URL)
         self._phone_suffixes = itertools.count(1)
@@ -75,6 +76,33 @@ class Environment:
         await rider.link_contact(contact)
         return contact
 
+    async def dispatch(self):
+        """Attempt every due notification, including the texts that failed pushes release."""
+        while await self.dispatcher.start_due_attempts():
+            await self.dispatcher.wait_for_attempts()
+
+    async def advance_and_dispatch(self, **duration):
+        self.clock.advance(**duration)
+        await self.dispatch()
+
+    def list_texts(self, rider):
+        return [sent.text for sent in self.sms.sent if sent.phone == rider.phone]
+
+    def list_pushes(self, rider, kind):
+        return [
+            sent.payload
+            for sent in self.push.sent
+            if str(sent.user_id) == rider.id and sent.payload.data["kind"] == kind
+        ]
+
+    async def dump_database(self):
+        """Return every row of every table as one string."""
+        async with self.database.begin() as uow:
+            results = [
+                await uow.session.execute(table.select()) for table in metadata.tables.values()
+            ]
+        return "\n".join(str(value) for result in results for row in result for value in row)
+
     async def count_rows(self, model):
         async with self.database.begin() as uow:
             return await uow.session.scalar(select(func.count()).select_from(model))
@@ -85,6 +113,9 @@ class Environment:
                 await uow.session.execute(table.delete())
 
     async def close(self):
+        for sender in (self.sms, self.push, self.authority):
+            sender.responding.set()
+        await self.dispatcher.wait_for_attempts()
         await self.database.close()
 
 

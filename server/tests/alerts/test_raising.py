@@ -1,0 +1,168 @@
+import asyncio
+from datetime import datetime, timedelta
+from uuid import uuid4
+
+import pytest
+
+from gulrah.alerts.models import Alert
+from tests.support.rider import build_point
+
+
+async def test_alert_lists_accepted_contacts_and_the_authority(rider, contact, stranger):
+    await rider.request_contact(stranger.phone)
+
+    alert = await rider.raise_alert()
+
+    assert alert["status"] == "sent"
+    assert [delivery["recipientId"] for delivery in alert["deliveries"]] == [contact.id, "karachi"]
+
+
+async def test_twenty_concurrent_sends_make_one_alert(env, rider, contact):
+    alert_id = str(uuid4())
+
+    await asyncio.gather(*(rider.raise_alert(id=alert_id) for _ in range(20)))
+    await env.dispatch()
+
+    assert await env.count_rows(Alert) == 1
+    assert len(env.authority.sent) == len(env.list_pushes(contact, "alert")) == 1
+
+
+async def test_concurrent_different_ids_make_one_alert(rider):
+    alerts = await asyncio.gather(*(rider.raise_alert() for _ in range(20)))
+
+    assert len({alert["id"] for alert in alerts}) == 1
+
+
+@pytest.mark.parametrize(
+    "location",
+    [None, build_point(lat=91), build_point(accuracyM=-1), build_point(ageMs=1e12), "nowhere", {}],
+)
+async def test_alert_without_valid_coordinates_is_delivered(env, rider, location):
+    await rider.raise_alert(location=location)
+    await env.dispatch()
+
+    assert [record.location for record in env.authority.sent] == [None]
+
+
+@pytest.mark.parametrize("age_ms", [-5, 1e300, "soon"])
+async def test_alert_with_an_invalid_age_is_accepted(rider, age_ms):
+    assert (await rider.raise_alert(ageMs=age_ms))["status"] == "sent"
+
+
+async def test_queued_alert_is_dated_by_its_age(env, rider):
+    alert = await rider.raise_alert(ageMs=90_000)
+
+    assert datetime.fromisoformat(alert["raisedAt"]) == env.clock() - timedelta(seconds=90)
+
+
+async def test_alert_before_profile_setup_is_refused(env):
+    newcomer = await env.create_rider(None, city_id=None)
+
+    response = await newcomer.post("/alerts", json={"id": str(uuid4())})
+
+    assert response.json()["code"] == "profile_incomplete"
+
+
+async def test_retry_brings_a_newer_location(rider):
+    alert = await rider.raise_alert(location=None)
+
+    retried_alert = await rider.raise_alert(id=alert["id"], location=build_point(lat=24.5))
+
+    assert retried_alert["location"]["lat"] == 24.5
+
+
+async def test_new_id_within_a_minute_notifies_nobody_again(env, rider):
+    await rider.raise_alert()
+    await env.advance_and_dispatch(seconds=59)
+
+    await rider.raise_alert()
+    await env.dispatch()
+
+    assert len(env.authority.sent) == 1
+
+
+async def test_new_id_after_a_minute_notifies_again(env, rider):
+    alert = await rider.raise_alert()
+    await env.advance_and_dispatch(minutes=1)
+
+    await rider.raise_alert()
+    await env.dispatch()
+
+    assert [str(record.alert_id) for record in env.authority.sent] == [alert["id"]] * 2
+
+
+async def test_raising_again_reaches_a_contact_added_since(env, rider):
+    await rider.raise_alert()
+    new_contact = await env.create_contact(rider)
+    env.clock.advance(minutes=1)
+
+    await rider.raise_alert()
+
+    assert len(await new_contact.list_incoming_alerts()) == 1
+
+
+async def test_contact_whose_block_is_still_queued_is_not_alerted(rider, contact):
+    link = await rider.find_contact(contact)
+
+    await rider.raise_alert(excludedContactIds=[link["id"]])
+
+    assert await contact.list_incoming_alerts() == []
+
+
+async def test_recipient_follows_her_without_a_share(env, rider, contact):
+    await rider.raise_alert()
+    env.clock.advance(seconds=10)
+
+    result = await rider.send_point(lat=24.9)
+
+    [alert] = await contact.list_incoming_alerts()
+    assert result == {"isTracking": True}
+    assert alert["location"]["lat"] == 24.9
+
+
+async def test_older_point_does_not_move_the_alert(rider, contact):
+    await rider.raise_alert(location=build_point(lat=24.9))
+
+    await rider.send_point(lat=24.1, ageMs=5000)
+
+    [alert] = await contact.list_incoming_alerts()
+    assert alert["location"]["lat"] == 24.9
+
+
+async def test_stranger_cannot_read_an_alert(rider, stranger):
+    alert = await rider.raise_alert()
+
+    assert (await stranger.get(f"/alerts/incoming/{alert['id']}")).status_code == 404
+
+
+async def test_stranger_cannot_acknowledge_an_alert(rider, stranger):
+    alert = await rider.raise_alert()
+
+    response = await stranger.post(f"/alerts/incoming/{alert['id']}/acknowledge")
+
+    assert response.status_code == 404
+    assert (await rider.get_own_alert())["status"] == "sent"
+
+
+async def test_stranger_cannot_read_an_alert_by_sending_its_id(rider, stranger):
+    alert = await rider.raise_alert()
+
+    assert (await stranger.post("/alerts", json={"id": alert["id"]})).status_code == 404
+
+
+async def test_acknowledgement_reaches_the_rider(rider, contact, connect_socket):
+    rider_socket = await connect_socket(rider)
+    alert = await rider.raise_alert()
+
+    await contact.post_json(f"/alerts/incoming/{alert['id']}/acknowledge")
+
+    [event] = await rider_socket.list_events("alert:ack")
+    assert (event["status"], event["deliveries"][0]["state"]) == ("acknowledged", "acknowledged")
+
+
+async def test_connected_contact_receives_the_alert(rider, contact, connect_socket):
+    contact_socket = await connect_socket(contact)
+
+    await rider.raise_alert()
+
+    assert await contact_socket.list_events("alert:new") == await contact.list_incoming_alerts()
