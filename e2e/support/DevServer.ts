@@ -58,7 +58,8 @@ export class DevServer {
   }
 
   async stop(): Promise<void> {
-    if (this.process?.kill()) await once(this.process, 'close');
+    // The database is disposable, and a graceful shutdown waits for open connections.
+    if (this.process?.kill('SIGKILL')) await once(this.process, 'close');
     this.process = null;
   }
 
