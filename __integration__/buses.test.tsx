@@ -1,19 +1,17 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createStop } from '../dev/fakes/api/transitFactories';
-import { pressControl, renderAppWithBuses } from './support/buses';
-import { advanceTime } from './support/time';
+import { setConnected } from './support/actions';
+import { renderAppWithBuses } from './support/buses';
+import { fillField, openTab, pressButton } from './support/interactions';
 
 async function openBuses(arrange?) {
   const app = await renderAppWithBuses(arrange);
-  await pressControl('Buses', 'tab');
+  await openTab('Buses');
   return app;
 }
 
-async function searchFor(text) {
-  fireEvent.changeText(screen.getByLabelText('Search stops'), text);
-  await advanceTime();
-}
+const searchFor = (text) => fillField('Search stops', text);
 
 const denyLocation = ({ device }) => device.location.setPermission({ status: 'denied' });
 
@@ -37,9 +35,9 @@ test('stops of one name are told apart by direction', async () => {
 
 test('search works offline and without location', async () => {
   const app = await renderAppWithBuses(denyLocation);
-  app.device.network.setConnected(false);
+  await setConnected(app, false);
   await app.restartApp();
-  await pressControl('Buses', 'tab');
+  await openTab('Buses');
 
   await searchFor('sad');
 
@@ -69,10 +67,10 @@ test('a long result list says how many stops it leaves out', async () => {
 test('an opened stop is among the recent stops after a restart', async () => {
   const app = await openBuses();
   await searchFor('saddar');
-  await pressControl(/Saddar/);
+  await pressButton(/Saddar/);
 
   await app.restartApp();
-  await pressControl('Buses', 'tab');
+  await openTab('Buses');
 
   expect(screen.getByTestId('recent-stops')).toHaveTextContent(/Saddar/);
 });
@@ -80,7 +78,7 @@ test('an opened stop is among the recent stops after a restart', async () => {
 test('allowing location brings up the nearby stops', async () => {
   await openBuses(denyLocation);
 
-  await pressControl('Allow location');
+  await pressButton('Allow location');
 
   expect(screen.getByTestId('nearby-stops')).toHaveTextContent(/Nursery/);
 });
@@ -91,7 +89,7 @@ test('a failed stop list loads on retry', async () => {
   );
   api.clearFaults();
 
-  await pressControl('Try again');
+  await pressButton('Try again');
 
   expect(screen.getByTestId('nearby-stops')).toBeOnTheScreen();
 });

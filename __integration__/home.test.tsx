@@ -1,7 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { pressControl, renderAppWithBuses } from './support/buses';
-import { advanceTime, HOUR_MS, MINUTE_MS } from './support/time';
+import { setConnected } from './support/actions';
+import { pressMarker, renderAppWithBuses } from './support/buses';
+import { pressButton } from './support/interactions';
+import { HOUR_MS, MINUTE_MS } from './support/time';
 
 const getStopList = () => screen.getByTestId('home-stops');
 
@@ -22,8 +24,7 @@ test('the map shows her, the stop, the route and the bus', async () => {
 test("a stop's marker opens the stop", async () => {
   await renderAppWithBuses();
 
-  fireEvent.press(screen.getByTestId('map-marker-stop-ftc'));
-  await advanceTime();
+  await pressMarker('ftc');
 
   expect(screen.getByRole('heading', { name: 'FTC' })).toBeOnTheScreen();
 });
@@ -46,7 +47,7 @@ test('her position is not sent to find stops', async () => {
 
 test('an offline launch shows the next bus from the saved schedule', async () => {
   const app = await renderAppWithBuses();
-  app.device.network.setConnected(false);
+  await setConnected(app, false);
 
   await app.restartApp(10 * MINUTE_MS);
 
@@ -55,7 +56,7 @@ test('an offline launch shows the next bus from the saved schedule', async () =>
 
 test("an offline launch on the next day shows no time from yesterday's schedule", async () => {
   const app = await renderAppWithBuses();
-  app.device.network.setConnected(false);
+  await setConnected(app, false);
 
   await app.restartApp(24 * HOUR_MS);
 
@@ -73,7 +74,7 @@ test('far from every stop, it says that there are none', async () => {
 test('without location, it leads to the stop search', async () => {
   await renderAppWithBuses(({ device }) => device.location.setPermission({ status: 'denied' }));
 
-  await pressControl(/Find your stop/);
+  await pressButton(/Find your stop/);
 
   expect(screen.getByLabelText('Search stops')).toBeOnTheScreen();
 });

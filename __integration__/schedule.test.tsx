@@ -1,14 +1,16 @@
 import { screen, within } from '@testing-library/react-native';
 
 import { createStop, P1 } from '../dev/fakes/api/transitFactories';
-import { pressControl, renderAppWithBuses } from './support/buses';
+import { setConnected } from './support/actions';
+import { pressMarker, renderAppWithBuses } from './support/buses';
+import { openTab, pressButton, pressControl } from './support/interactions';
 import { advanceTime, HOUR_MS } from './support/time';
 
 const getFirstCard = () => screen.getAllByTestId('stop-departures')[0];
 
 async function navigateToSchedule() {
-  await pressControl('Buses', 'tab');
-  await pressControl(/Today's schedules/);
+  await openTab('Buses');
+  await pressButton(/Today's schedules/);
 }
 
 async function openSchedule(arrange?) {
@@ -19,7 +21,7 @@ async function openSchedule(arrange?) {
 
 async function reopenScheduleOffline(delayMs) {
   const app = await openSchedule();
-  app.device.network.setConnected(false);
+  await setConnected(app, false);
   await app.restartApp(delayMs);
   await navigateToSchedule();
 }
@@ -34,16 +36,17 @@ test('each stop shows its past and next departures', async () => {
 test('the other direction lists the stops in its own order', async () => {
   await openSchedule();
 
-  await pressControl('To Malir', 'radio');
+  await pressButton(/To Tower/);
+  await pressControl('radio', /To Malir/);
 
   expect(getFirstCard()).toHaveTextContent(/^Saddar/);
 });
 
 test('opened from a stop, it lists that stop first', async () => {
   await renderAppWithBuses();
-  await pressControl(/^FTC$/);
+  await pressMarker('ftc');
 
-  await pressControl('Schedule');
+  await pressButton('Schedule');
 
   expect(getFirstCard()).toHaveTextContent(/^Your stopFTC/);
 });
@@ -51,7 +54,7 @@ test('opened from a stop, it lists that stop first', async () => {
 test("a stop's whole day opens at its next departure", async () => {
   await openSchedule();
 
-  await pressControl('Nursery, all departures');
+  await pressButton('Nursery, all departures');
 
   const list = within(screen.getByTestId('all-day-departures'));
   expect(list.getByLabelText('6:05 pm, next departure')).toBeOnTheScreen();
@@ -60,7 +63,7 @@ test("a stop's whole day opens at its next departure", async () => {
 test('a route without service says so', async () => {
   await openSchedule();
 
-  await pressControl('P2', 'radio');
+  await pressControl('radio', 'P2');
 
   expect(screen.getByText('No buses scheduled today')).toBeOnTheScreen();
 });
@@ -73,8 +76,8 @@ test('a city with many routes offers them in a sheet', async () => {
     data.transit.stops.push(createStop({ id: 'port', name: 'Port', lat: 25, routeIds: ['p12'] }));
   });
 
-  await pressControl(/Malir to Tower/);
-  await pressControl(/P12/, 'radio');
+  await pressButton(/Malir to Tower/);
+  await pressControl('radio', /P12/);
 
   expect(getFirstCard()).toHaveTextContent(/^Port/);
 });

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { createArrival, createLiveArrival, NURSERY } from '../dev/fakes/api/transitFactories';
-import { inMinutes, openNurseryStop, pressControl, renderAppWithBuses } from './support/buses';
+import { inMinutes, openNurseryStop, pressMarker, renderAppWithBuses } from './support/buses';
+import { pressButton } from './support/interactions';
 import { START_TIME_MS } from './support/startRuntime';
 import { advanceTime, HOUR_MS, MINUTE_MS, runAndSettle, SECOND_MS } from './support/time';
 
@@ -101,7 +102,7 @@ test('it stops polling in the background', async () => {
 test('it stops watching under another screen', async () => {
   const { api } = await openNurseryStop();
 
-  await pressControl('Schedule');
+  await pressButton('Schedule');
 
   expect(api.socket.messages.at(-1).name).toBe('arrivals:unwatch');
 });
@@ -128,7 +129,7 @@ test.each([
 
 test('a stop that has left the timetable says so', async () => {
   const { api, runtime } = await renderAppWithBuses();
-  await pressControl(/^Nursery$/);
+  await pressMarker('nursery');
   api.data.transit.stops.shift();
 
   await runAndSettle(() => runtime.queryClient.invalidateQueries());

@@ -7,8 +7,8 @@ import { advanceTime, MINUTE_MS } from './time';
 
 export const inMinutes = (minutes: number) => START_TIME_MS + minutes * MINUTE_MS;
 
-export async function pressControl(name: string | RegExp, role = 'button') {
-  fireEvent.press(screen.getAllByRole(role, { name })[0]);
+export async function pressMarker(stopId: string) {
+  fireEvent.press(screen.getByTestId(`map-marker-stop-${stopId}`));
   await advanceTime();
 }
 
@@ -27,6 +27,6 @@ export function renderAppWithBuses(arrange?: StartOptions['arrange']) {
 
 export async function openNurseryStop(arrange?: StartOptions['arrange']) {
   const app = await renderAppWithBuses(arrange);
-  await pressControl(/^Nursery$/);
+  await pressMarker('nursery');
   return app;
 }

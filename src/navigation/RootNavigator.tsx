@@ -8,6 +8,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { TripMonitor } from '@/features/trips/TripMonitor';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 import type { RootStackParamList } from '@/navigation/routes';
@@ -27,6 +28,7 @@ import { ScheduleScreen } from '@/screens/ScheduleScreen';
 import { StartTripScreen } from '@/screens/StartTripScreen';
 import { StopDetailScreen } from '@/screens/StopDetailScreen';
 import { StopScheduleScreen } from '@/screens/StopScheduleScreen';
+import { TripPromptScreen } from '@/screens/TripPromptScreen';
 import { VerifyCodeScreen } from '@/screens/VerifyCodeScreen';
 import { WelcomeScreen } from '@/screens/WelcomeScreen';
 import { colors } from '@/theme/colors';
@@ -98,6 +100,7 @@ export function RootNavigator({ sessionStatus }: RootNavigatorProps): ReactEleme
             <Stack.Screen name="Schedule" component={ScheduleScreen} />
             <Stack.Screen name="StopSchedule" component={StopScheduleScreen} />
             <Stack.Screen name="StartTrip" component={StartTripScreen} />
+            <Stack.Screen name="TripPrompt" component={TripPromptScreen} />
             <Stack.Screen name="AddContact" component={AddContactScreen} />
             <Stack.Screen name="ContactMap" component={ContactMapScreen} />
             <Stack.Screen name="RateLocation" component={RateLocationScreen} />
@@ -117,6 +120,7 @@ export function RootNavigator({ sessionStatus }: RootNavigatorProps): ReactEleme
           options={{ animation: 'fade' }}
         />
       </Stack.Navigator>
+      {isReady && sessionStatus === 'signedIn' && <TripMonitor />}
     </NavigationContainer>
   );
 }

@@ -21,9 +21,10 @@ export type RootStackParamList = {
   AlertActive: AlertParams;
   IncomingAlert: { alertId: string };
   StopDetail: { stopId: string };
-  Schedule: { routeId?: string; stopId?: string } | undefined;
+  Schedule: { routeId?: string; stopId?: string; destination?: string } | undefined;
   StopSchedule: { routeId: string; directionId: string; stopId: string };
   StartTrip: { stopId: string };
+  TripPrompt: undefined;
   AddContact: undefined;
   ContactMap: { userId: string };
   RateLocation: undefined;

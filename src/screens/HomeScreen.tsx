@@ -11,17 +11,21 @@ import { HomeStopList } from '@/features/home/HomeStopList';
 import { useHomeStops } from '@/features/home/useHomeStops';
 import { ReadinessPrompt } from '@/features/readiness/ReadinessPrompt';
 import { HomeHeader } from '@/features/sharing/HomeHeader';
+import { TripHeader } from '@/features/trips/TripHeader';
+import { WatchedTripNotices } from '@/features/trips/WatchedTripNotices';
 import { useCityNetwork } from '@/hooks/useCityNetwork';
 import { useCurrentPosition } from '@/hooks/useCurrentPosition';
+import { useOwnCheckIn } from '@/hooks/useOwnCheckIn';
 
 export function HomeScreen(): ReactElement {
   const networkQuery = useCityNetwork();
   const position = useCurrentPosition();
+  const ownCheckIn = useOwnCheckIn();
   const homeStops = useHomeStops(networkQuery.data, position);
 
   const header = (
     <ScrollView bounces={false} style={styles.header}>
-      <HomeHeader />
+      {ownCheckIn ? <TripHeader state={ownCheckIn} /> : <HomeHeader />}
     </ScrollView>
   );
 
@@ -30,6 +34,7 @@ export function HomeScreen(): ReactElement {
       <HomeMap network={networkQuery.data} position={position} homeStops={homeStops} />
       <MapPanel footer={<AlertButton />}>
         <OpenAlertBanner />
+        <WatchedTripNotices />
         <ReadinessPrompt />
         <NetworkView isCompact query={networkQuery}>
           {({ city }) => <HomeStopList city={city} position={position} homeStops={homeStops} />}

@@ -56,10 +56,14 @@ function StopDetail({ network, stop }: { network: CityNetwork; stop: Stop }): Re
         icon="calendar-outline"
         label={t('buses.stop.schedule')}
         onPress={() =>
-          navigation.navigate('Schedule', { routeId: buses[0]?.routeId, stopId: stop.id })
+          navigation.navigate('Schedule', {
+            stopId: stop.id,
+            routeId: buses[0]?.routeId,
+            destination: buses[0]?.destination,
+          })
         }
       />
-      <WatchTripButton stopId={stop.id} />
+      <WatchTripButton stopId={stop.id} hasBuses={buses.length > 0} />
     </ButtonRow>
   );
 

@@ -30,12 +30,15 @@ interface RouteScheduleViewProps {
   routeId?: string;
   /** The stop that she came from, which picks the direction and is listed first. */
   stopId?: string;
+  /** Picks the direction at a stop that both directions serve. */
+  destination?: string;
 }
 
 export function RouteScheduleView({
   network,
   routeId: requestedRouteId,
   stopId,
+  destination,
 }: RouteScheduleViewProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -49,7 +52,9 @@ export function RouteScheduleView({
   const { routeId } = selection;
   const query = useRouteSchedule(network.city.id, routeId);
   const schedule = query.data?.data;
-  const direction = schedule && findDirection(schedule, selection.directionId, stopId);
+  const direction =
+    schedule &&
+    findDirection(schedule, { directionId: selection.directionId, stopId, destination });
 
   const controls = (
     <>

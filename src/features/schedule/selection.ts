@@ -15,15 +15,18 @@ export function findInitialRouteId(
   return routeIds.find((routeId) => getSavedSchedule(routeId)) ?? routeIds[0] ?? '';
 }
 
-/** The direction that she picked, else the one that serves her stop, else the first. */
+/** The direction that she picked, else that of the next bus at her stop, else the first. */
 export function findDirection(
   { directions }: RouteSchedule,
-  directionId: string | undefined,
-  stopId: string | undefined,
+  hints: { directionId?: string; stopId?: string; destination?: string },
 ): ScheduleDirection | undefined {
+  const directionsAtStop = directions.filter(({ stops }) =>
+    stops.some(({ stopId }) => stopId === hints.stopId),
+  );
   return (
-    directions.find(({ id }) => id === directionId) ??
-    directions.find(({ stops }) => stops.some((stop) => stop.stopId === stopId)) ??
+    directions.find(({ id }) => id === hints.directionId) ??
+    directionsAtStop.find(({ destination }) => destination === hints.destination) ??
+    directionsAtStop[0] ??
     directions[0]
   );
 }

@@ -1,5 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-export function WatchTripButton(_props: { stopId: string }): ReactElement | null {
-  return null;
+import { Button } from '@/components/ui/Button';
+import { useOwnCheckIn } from '@/hooks/useOwnCheckIn';
+
+interface WatchTripButtonProps {
+  stopId: string;
+  hasBuses: boolean;
+}
+
+/** She has one trip at a time, so during one this leads to it on Home. */
+export function WatchTripButton({ stopId, hasBuses }: WatchTripButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return useOwnCheckIn() ? (
+    <Button
+      label={t('trips.seeTrip')}
+      variant="tinted"
+      onPress={() => navigation.navigate('Tabs', { screen: 'Home' }, { pop: true })}
+    />
+  ) : (
+    <Button
+      label={t('trips.title')}
+      isDisabled={!hasBuses}
+      onPress={() => navigation.navigate('StartTrip', { stopId })}
+    />
+  );
 }

@@ -1,1 +1,36 @@
-export const readiness = {} as const;
+export const readiness = {
+  title: 'Are my alerts ready?',
+  ready: 'Ready',
+  fixCount: '{{count}} to fix',
+  prompt_one: 'Get your alerts ready: {{count}} thing to fix',
+  prompt_other: 'Get your alerts ready: {{count}} things to fix',
+  summary: {
+    readyTitle: 'Your alerts are ready',
+    readyMessage: 'An alert goes to your contacts and the rescue desk with your location.',
+    missingTitle_one: '{{count}} thing to fix',
+    missingTitle_other: '{{count}} things to fix',
+    missingMessage: 'You can still send an alert. It always goes to the rescue desk.',
+  },
+  contacts: {
+    checking: 'Checking your contacts',
+    failed: "Your contacts couldn't be checked",
+    missing: 'No contact gets your alerts',
+    hint: 'Add someone you trust. She gets your alerts once she accepts.',
+    pendingHint: 'A contact request is still waiting to be accepted.',
+    seeRequests: 'See my contacts',
+  },
+  location: {
+    checking: 'Checking your location',
+    ready: 'Precise location is on',
+    hint: "An alert can't say exactly where you are.",
+  },
+  notifications: {
+    checking: 'Checking notifications',
+    ready: 'Notifications are on',
+    missing: 'Notifications are off',
+    hint: "You could miss a contact's alert, or our question when your trip runs late.",
+    allow: 'Allow notifications',
+  },
+  practice: 'Try a practice alert',
+  practiceHint: 'See what an alert looks like. Nothing is sent.',
+} as const;

@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+
+import { useBusText } from '@/features/buses/useBusText';
+import { useCities } from '@/hooks/useCities';
+import { formatTime, type Instant } from '@/lib/format';
+import type { OwnCheckIn, WatchedCheckIn } from '@/services/api/types';
+
+interface TripText {
+  /** "P1 to Tower". */
+  bus: string;
+  /** The stop where she gets off. */
+  destination: string;
+  /** On the clock of the trip's city, like the bus times that she picked it from. */
+  formatCityTime(instant: Instant): string;
+}
+
+export function useTripText(checkIn: OwnCheckIn | WatchedCheckIn): TripText {
+  const { t } = useTranslation();
+  const { getName } = useBusText();
+  const city = useCities().data?.find(({ id }) => id === checkIn.cityId);
+  return {
+    bus: t('buses.routeToDestination', {
+      route: checkIn.routeShortName,
+      destination: checkIn.headsign,
+    }),
+    destination: getName({
+      name: checkIn.destinationName,
+      nameTranslations: checkIn.destinationNameTranslations,
+    }),
+    formatCityTime: (instant) => formatTime(instant, city?.utcOffsetS),
+  };
+}
