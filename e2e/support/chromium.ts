@@ -1,6 +1,7 @@
 import which from 'which';
 
-const COMMAND_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell comes first: it opens a page in a third of the CPU time.
+const COMMAND_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
 export function findChromium(): string {
   const executablePath =

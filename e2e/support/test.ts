@@ -45,6 +45,8 @@ export const test = base.extend<TestFixtures, { workerServer: DevServer }>({
     async ({}, provide, { parallelIndex, project }) => {
       const databaseName = `gulrah_e2e_${path.basename(project.outputDir)}_${parallelIndex}`;
       const server = new DevServer(await findFreePort(SERVER_HOST), databaseName);
+      // Teardown does not run when the setup times out.
+      process.once('exit', () => void server.stop());
       await server.reset();
       await provide(server);
       await server.stop();
