@@ -7,7 +7,6 @@ import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useCountdown } from '@/hooks/useCountdown';
 import { useDevice } from '@/hooks/useDevice';
-import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { colors } from '@/theme/colors';
 import { size } from '@/theme/metrics';
 
@@ -31,11 +30,10 @@ interface CountdownRingProps {
 export function CountdownRing({ deadlineMs, isPractice }: CountdownRingProps): ReactElement {
   const { t } = useTranslation();
   const { haptics } = useDevice();
-  const isMotionReduced = useReducedMotion();
   const { remainingS, remainingFraction } = useCountdown(deadlineMs);
   const palette = isPractice ? PALETTES.practice : PALETTES.real;
   const label = t('alerts.confirm.remaining', { count: remainingS });
-  const arcLength = CIRCUMFERENCE * (isMotionReduced ? 1 : remainingFraction);
+  const arcLength = CIRCUMFERENCE * remainingFraction;
 
   useAnnouncement(label);
   useEffect(() => {

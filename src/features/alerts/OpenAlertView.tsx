@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { EmergencyCallButton } from '@/components/layout/EmergencyCallButton';
 import { Screen } from '@/components/layout/Screen';
@@ -38,6 +39,9 @@ import { useServerNow } from '@/hooks/useServerNow';
 import { useSession } from '@/hooks/useSession';
 import type { OwnAlertView } from '@/services/alerts/alertView';
 
+/** On a shorter screen, a map above the recipients would push them all out of view. */
+const MIN_HEIGHT_FOR_LEADING_MAP = 700;
+
 interface OpenAlertViewProps {
   alert: OwnAlertView;
   onResolve: () => void;
@@ -54,6 +58,7 @@ export function OpenAlertView({ alert, onResolve }: OpenAlertViewProps): ReactEl
   const city = useCurrentCity();
   const { data: contacts } = useAcceptedContacts();
   const { data: incomingAlerts = [] } = useIncomingAlerts();
+  const isShortScreen = useWindowDimensions().height < MIN_HEIGHT_FOR_LEADING_MAP;
   const textLocation = useCurrentLocation() ?? alert.location;
 
   const isSent = isAlertSent(alert);
@@ -71,6 +76,11 @@ export function OpenAlertView({ alert, onResolve }: OpenAlertViewProps): ReactEl
   const statuses = recipients.map(
     (recipient) => `${formatRecipientName(t, recipient)}, ${formatRecipientStatus(t, recipient)}`,
   );
+
+  const locationCard = (isSent || !alert.location) && (
+    <AlertLocationCard location={alert.location} />
+  );
+  const isLocationFirst = !isShortScreen || !alert.location;
 
   useAnnouncement([summary.title, summary.subtitle, ...statuses].join('\n'));
   useHapticCue('success', listAcknowledgements(alert).length);
@@ -112,8 +122,9 @@ export function OpenAlertView({ alert, onResolve }: OpenAlertViewProps): ReactEl
       {isSent && isDisconnected && (
         <Notice icon="cloud-offline-outline" message={t('alerts.active.disconnected')} />
       )}
-      {(isSent || !alert.location) && <AlertLocationCard location={alert.location} />}
+      {isLocationFirst && locationCard}
       <RecipientList recipients={recipients} isComplete={isSent || contacts !== undefined} />
+      {!isLocationFirst && locationCard}
       <IncomingAlertNotice alerts={incomingAlerts} />
     </Screen>
   );

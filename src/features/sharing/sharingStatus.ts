@@ -44,7 +44,7 @@ export function getGpsSignal(
 /** "Amna and Hira", or a count when the names are too many or not all known. */
 export function formatViewers(
   t: TFunction,
-  shares: ShareView[],
+  shares: Pick<ShareView, 'viewerId'>[],
   contacts: AcceptedContact[],
 ): string {
   const names = contacts

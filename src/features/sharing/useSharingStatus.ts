@@ -9,10 +9,16 @@ import { useServerNow } from '@/hooks/useServerNow';
 import { useSharingHealth } from '@/hooks/useSharingHealth';
 import { formatAge } from '@/lib/format';
 
+interface Stat {
+  label: string;
+  value: string;
+}
+
 interface SharingStatusText {
   subtitle: string;
-  /** The end, the age of the last acknowledged point and the GPS signal, in that order. */
-  stats: { label: string; value: string }[];
+  /** The end, the age of the last acknowledged point and the GPS signal. */
+  stats: Stat[];
+  lastSentStat: Stat;
 }
 
 /** Words whether her updates get through, for a header that shows while she shares. */
@@ -24,18 +30,20 @@ export function useSharingStatus(): SharingStatusText {
   const location = useCurrentLocation();
   const nowMs = useServerNow();
   const status = getSharingStatus(shares, healthStatus, useConnectionStatus() === 'offline');
+  const lastSentStat = {
+    label: t('sharing.home.lastSent'),
+    value:
+      lastAcknowledgedAtMs === null
+        ? t('sharing.home.notYet')
+        : formatAge(t, lastAcknowledgedAtMs, nowMs),
+  };
 
   return {
+    lastSentStat,
     subtitle: t(`sharing.home.status.${status}`, { count: shares.length }),
     stats: [
       getEndStat(t, shares),
-      {
-        label: t('sharing.home.lastSent'),
-        value:
-          lastAcknowledgedAtMs === null
-            ? t('sharing.home.notYet')
-            : formatAge(t, lastAcknowledgedAtMs, nowMs),
-      },
+      lastSentStat,
       {
         label: t('sharing.home.gps'),
         value: t(`sharing.home.gpsSignal.${getGpsSignal(availability, location, nowMs)}`),
