@@ -56,7 +56,7 @@ test('AC12 Rate Location is disabled without location', async ({ createRider, op
 
   await openRateLocation(page);
 
-  await expect(page.getByText('Location is needed to rate')).toBeVisible();
+  await expect(page.getByText('You can only rate the place where you are.')).toBeVisible();
   await expect(page.getByRole('radio', { name: '4, Safe' })).toBeDisabled();
   await expect(page.getByRole('button', { name: 'Send rating' })).toBeDisabled();
 });

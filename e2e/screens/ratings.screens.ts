@@ -70,7 +70,7 @@ test('the form', async ({ createRider, openApp }) => {
   await captureScreen(page, 'ratings/rate-locating');
 
   await updateDevice(page, { position: { ...position, accuracyM: 400 } });
-  await expect(page.getByText("Your location isn't exact enough yet")).toBeVisible();
+  await expect(page.getByText('Your location is too rough')).toBeVisible();
   await captureScreen(page, 'ratings/rate-coarse');
 
   await updateDevice(page, { position });

@@ -13,7 +13,7 @@ from gulrah.transit.models import Stop
 
 NURSERY_CELL = get_cell(24.8607, 67.0636)
 NURSERY_SCORES = [5, 4, 4, 5, 4, 3, 5, 4, 4, 5, 3, 4]
-MAX_CELL_OFFSET = 3
+MAX_CELL_OFFSET = 2
 RATED_NEIGHBOR_COUNT = 7
 MAX_AGE_DAYS = 40
 TAGS_BY_SCORE = {

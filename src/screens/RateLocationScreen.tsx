@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -17,27 +16,21 @@ import { ScoreField } from '@/features/ratings/ScoreField';
 import { TagsField } from '@/features/ratings/TagsField';
 import { useRatingLocation } from '@/features/ratings/useRatingLocation';
 import { useConnectionStatus } from '@/hooks/useConnectionStatus';
+import { useGoBackWhen } from '@/hooks/useGoBackWhen';
 import { useSubmitRating } from '@/hooks/useSubmitRating';
 import { useToast } from '@/hooks/useToast';
-import type { ScreenProps } from '@/navigation/routes';
 
-export function RateLocationScreen({ navigation }: ScreenProps<'RateLocation'>): ReactElement {
+export function RateLocationScreen(): ReactElement {
   const { t } = useTranslation();
   const showToast = useToast();
-  const isFocused = useIsFocused();
   const isOnline = useConnectionStatus() === 'online';
-  const { fix, problem, isPermitted, hasEarlierRating } = useRatingLocation();
+  const { fix, fixProblem, isPermitted, hasEarlierRating } = useRatingLocation();
   const submission = useSubmitRating();
   const { control, handleSubmit } = useForm<RatingFormValues>({
     resolver: zodResolver(ratingFormSchema),
     defaultValues: { tags: [] },
   });
-  const isSubmitted = submission.isPending || submission.isSuccess;
-
-  // Going back without focus would close the screen on top instead, which may be an alert.
-  useEffect(() => {
-    if (submission.isSuccess && isFocused) navigation.goBack();
-  }, [submission.isSuccess, isFocused, navigation]);
+  useGoBackWhen(submission.isSuccess);
 
   function submitRating(values: RatingFormValues): void {
     if (!fix) return;
@@ -49,11 +42,14 @@ export function RateLocationScreen({ navigation }: ScreenProps<'RateLocation'>):
 
   const footer = (
     <>
+      {hasEarlierRating && submission.isIdle && (
+        <Notice tone="brand" icon="refresh-outline" message={t('ratings.form.replaces')} />
+      )}
       <ErrorNotice error={submission.error} />
       <Button
         label={t('ratings.form.send')}
         isDisabled={!fix}
-        isLoading={isSubmitted}
+        isLoading={submission.isPending || submission.isSuccess}
         onPress={handleSubmit(submitRating)}
       />
     </>
@@ -61,12 +57,13 @@ export function RateLocationScreen({ navigation }: ScreenProps<'RateLocation'>):
 
   return (
     <Screen header={<ScreenHeader title={t('ratings.rateHere')} />} footer={footer}>
-      {fix ? <CellPreview position={fix} /> : <LocationProblemCard problem={problem} />}
+      {fix ? (
+        <CellPreview position={fix} />
+      ) : (
+        <LocationProblemCard isPermitted={isPermitted} fixProblem={fixProblem} />
+      )}
       <ScoreField control={control} isDisabled={!isPermitted} />
       <TagsField control={control} isDisabled={!isPermitted} />
-      {hasEarlierRating && !isSubmitted && (
-        <Notice tone="brand" icon="refresh-outline" message={t('ratings.form.replaces')} />
-      )}
       {fix && !isOnline && (
         <Notice icon="cloud-offline-outline" message={t('ratings.form.sendsLater')} />
       )}

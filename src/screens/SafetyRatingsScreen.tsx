@@ -11,6 +11,7 @@ import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
+import { WrapRow } from '@/components/ui/WrapRow';
 import { AreaMap } from '@/features/ratings/AreaMap';
 import { AreaPanelContent } from '@/features/ratings/AreaPanelContent';
 import { getCenter } from '@/features/ratings/bounds';
@@ -54,7 +55,7 @@ export function SafetyRatingsScreen(): ReactElement {
           </>
         }
         controls={
-          <>
+          <WrapRow>
             <IconButton
               isFloating
               icon="list"
@@ -69,7 +70,7 @@ export function SafetyRatingsScreen(): ReactElement {
                 onPress={() => map.focusArea(null)}
               />
             )}
-          </>
+          </WrapRow>
         }
       >
         <AreaMap

@@ -10,7 +10,6 @@ import { applyOpacity, colors, foregroundColors } from '@/theme/colors';
 import { findAreaAt, getCenter, getCorners } from './bounds';
 import { formatAverage, getRatingColors } from './ratingScale';
 
-const MIN_SPAN_M = 720;
 const FILL_OPACITY = 0.92;
 /** Leaves a gap between neighboring areas. */
 const INSET_RATIO = 0.02;
@@ -65,7 +64,7 @@ export function AreaMap({
     <MapCanvas
       {...cameraProps}
       accessibilityLabel={t('ratings.map.label')}
-      minSpanM={MIN_SPAN_M}
+      minSpanM={0}
       polygons={areas.map((area) => createPolygon(area, area.id === selectedAreaId))}
       markers={[...areas.map(createLabel), ...riderMarkers]}
       onPress={handlePress}

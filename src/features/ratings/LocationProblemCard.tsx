@@ -4,38 +4,45 @@ import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { LocationAccessState } from '@/features/location/LocationAccessState';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useLocationPermission } from '@/hooks/useLocationPermission';
 import { size } from '@/theme/metrics';
 
-import { MAX_ACCURACY_M, type LocationProblem } from './locationProblem';
+import { MAX_ACCURACY_M, type FixProblem } from './fixProblem';
 
-export function LocationProblemCard({ problem }: { problem: LocationProblem }): ReactElement {
+interface LocationProblemCardProps {
+  isPermitted: boolean;
+  fixProblem: FixProblem | null;
+}
+
+function FixProblemState({ problem }: { problem: FixProblem }): ReactElement {
   const { t } = useTranslation();
-  const { requestPermission, openSettings } = useLocationPermission();
   const title = t(`ratings.problems.${problem}.title`);
   useAnnouncement(title);
 
-  const settingsAction = { label: t('ratings.form.openSettings'), onPress: openSettings };
-  const actionByProblem: Partial<Record<LocationProblem, { label: string; onPress: () => void }>> =
-    {
-      denied: { label: t('ratings.form.allowLocation'), onPress: requestPermission },
-      blocked: settingsAction,
-      servicesOff: settingsAction,
-      approximate: settingsAction,
-    };
-  const action = actionByProblem[problem];
+  return (
+    <EmptyState
+      isCompact
+      icon="locate-outline"
+      tone={problem === 'locating' ? 'brand' : 'warning'}
+      title={title}
+      message={t(`ratings.problems.${problem}.message`, { meters: MAX_ACCURACY_M })}
+    />
+  );
+}
 
+export function LocationProblemCard({
+  isPermitted,
+  fixProblem,
+}: LocationProblemCardProps): ReactElement {
+  const { t } = useTranslation();
   return (
     <Card style={styles.card}>
-      <EmptyState
-        isCompact
-        icon={action ? 'location-outline' : 'locate-outline'}
-        tone={problem === 'locating' ? 'brand' : 'warning'}
-        title={title}
-        message={t(`ratings.problems.${problem}.message`, { meters: MAX_ACCURACY_M })}
-        action={action}
-      />
+      {isPermitted && fixProblem ? (
+        <FixProblemState problem={fixProblem} />
+      ) : (
+        <LocationAccessState reason={t('ratings.form.locationReason')} />
+      )}
     </Card>
   );
 }

@@ -9,7 +9,10 @@ import type { City } from '@/services/api/types';
 import type { MapBounds } from '@/services/device/map/types';
 
 import { createViewportSearch } from './areaSearch';
-import { areOverlapping, findAreaAt, getCorners } from './bounds';
+import { areOverlapping, findAreaAt, getCenter, getCorners } from './bounds';
+
+/** About 360 m in Pakistan, which puts seven cells across a phone. */
+const HALF_VIEW_WIDTH_DEG = 0.0036;
 
 interface AreaMapState {
   query: UseQueryResult<AreaSummary[]>;
@@ -32,6 +35,14 @@ function getCityCorners(city: City | undefined): Coordinates[] {
   return getCorners({ south: minLat, west: minLng, north: maxLat, east: maxLng });
 }
 
+/** Fitting a width alone keeps the zoom the same however much height the panel leaves. */
+function getViewEdges({ lat, lng }: Coordinates): Coordinates[] {
+  return [
+    { lat, lng: lng - HALF_VIEW_WIDTH_DEG },
+    { lat, lng: lng + HALF_VIEW_WIDTH_DEG },
+  ];
+}
+
 /** The camera, the areas in view and the selection of the Safety Ratings map. */
 export function useAreaMap(position: Coordinates | null): AreaMapState {
   const city = useCurrentCity();
@@ -43,7 +54,7 @@ export function useAreaMap(position: Coordinates | null): AreaMapState {
   const areas = query.data ?? [];
   const visibleAreas = areas.filter((area) => viewport && areOverlapping(area.bounds, viewport));
   const visibleCells = visibleAreas.filter((area) => area.level === 0);
-  const defaultCoordinates = position ? [position] : getCityCorners(city);
+  const defaultCoordinates = position ? getViewEdges(position) : getCityCorners(city);
 
   function focusArea(area: AreaSummary | null): void {
     setChosenCell(area?.level === 0 ? area : null);
@@ -57,7 +68,9 @@ export function useAreaMap(position: Coordinates | null): AreaMapState {
     selectedArea: chosenCell
       ? (areas.find((area) => area.id === chosenCell.id) ?? chosenCell)
       : findAreaAt(visibleCells, position),
-    fitCoordinates: camera.target ? getCorners(camera.target) : defaultCoordinates,
+    fitCoordinates: camera.target
+      ? [...getCorners(camera.target), ...getViewEdges(getCenter(camera.target))]
+      : defaultCoordinates,
     fitKey: camera.key,
     setViewport,
     openArea: (area) => (area.level === 0 ? setChosenCell(area) : focusArea(area)),

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 
+import { getPermissionProblem } from '@/features/location/permissionProblem';
 import { useAreas } from '@/hooks/useAreas';
 import { useCurrentPosition } from '@/hooks/useCurrentPosition';
 import { useLocationPermission } from '@/hooks/useLocationPermission';
@@ -9,15 +10,18 @@ import type { PositionFix } from '@/services/device/types';
 import { createPointSearch } from './areaSearch';
 import { containsPoint, findAreaAt } from './bounds';
 import { getCellBounds } from './cellBounds';
-import { getFixProblem, getPermissionProblem, type LocationProblem } from './locationProblem';
+import { getFixProblem, type FixProblem } from './fixProblem';
 
 const TICK_INTERVAL_MS = 1_000;
 
-type RatingLocation = {
+interface RatingLocation {
   /** False while only a change of permission can make a rating possible. */
   isPermitted: boolean;
+  fixProblem: FixProblem | null;
+  /** Null unless it is permitted and has no problem. */
+  fix: PositionFix | null;
   hasEarlierRating: boolean;
-} & ({ problem: null; fix: PositionFix } | { problem: LocationProblem; fix: null });
+}
 
 function usePhoneNow(): number {
   const [nowMs, setNowMs] = useState(Date.now);
@@ -28,29 +32,21 @@ function usePhoneNow(): number {
   return nowMs;
 }
 
-/** The fix that a rating would use now, or why there is none. */
-export function useRatingLocation(): RatingLocation {
-  const { availability } = useLocationPermission();
-  const latestFix = useCurrentPosition();
-  const phoneNowMs = usePhoneNow();
-  const permissionProblem = getPermissionProblem(availability);
-  const problem = permissionProblem ?? getFixProblem(latestFix, phoneNowMs);
-  const fix = problem ? null : latestFix;
-
+function useHasEarlierRating(fix: PositionFix | null): boolean {
   const { data: areas = [] } = useAreas(fix && createPointSearch(fix));
   const queuedWrites = useQueuedWrites('submitRating');
-
-  if (!fix) {
-    return {
-      problem: problem ?? 'locating',
-      fix,
-      isPermitted: !permissionProblem,
-      hasEarlierRating: false,
-    };
-  }
-  const cellBounds = getCellBounds(fix);
-  const hasEarlierRating =
+  if (!fix) return false;
+  return (
     Boolean(findAreaAt(areas, fix)?.hasOwnRating) ||
-    queuedWrites.some(({ rating }) => containsPoint(cellBounds, rating.fix));
-  return { problem: null, fix, isPermitted: true, hasEarlierRating };
+    queuedWrites.some(({ rating }) => containsPoint(getCellBounds(fix), rating.fix))
+  );
+}
+
+/** The fix that a rating would use now, or why there is none. */
+export function useRatingLocation(): RatingLocation {
+  const isPermitted = getPermissionProblem(useLocationPermission().availability) === null;
+  const latestFix = useCurrentPosition();
+  const fixProblem = getFixProblem(latestFix, usePhoneNow());
+  const fix = isPermitted && !fixProblem ? latestFix : null;
+  return { isPermitted, fixProblem, fix, hasEarlierRating: useHasEarlierRating(fix) };
 }

@@ -76,36 +76,17 @@ export const ratings = {
     privacy: 'Nobody sees who rated.',
     send: 'Send rating',
     sent: 'Thank you. Your rating is in.',
-    allowLocation: 'Allow location',
-    openSettings: 'Open phone settings',
+    locationReason: 'You can only rate the place where you are.',
   },
   problems: {
-    denied: {
-      title: 'Location is needed to rate',
-      message: 'You can only rate the place where you are. Allow Gulrah to use your location.',
-    },
-    blocked: {
-      title: 'Location is needed to rate',
-      message:
-        "You can only rate the place where you are. Allow location for Gulrah in your phone's settings.",
-    },
-    servicesOff: {
-      title: "Your phone's location is off",
-      message: 'You can only rate the place where you are. Turn on location to continue.',
-    },
-    approximate: {
-      title: 'Precise location is off',
-      message:
-        "Gulrah can't tell which street you're on. Turn on precise location in your phone's settings.",
-    },
     locating: {
       title: 'Finding where you are',
       message: 'You can send your rating as soon as your phone finds you.',
     },
     coarse: {
-      title: "Your location isn't exact enough yet",
+      title: 'Your location is too rough',
       message:
-        'Rating needs your location to within {{meters}} m. It helps to be outside or by a window.',
+        'Rating needs your location to within {{meters}} meters. It helps to be outside or by a window.',
     },
     stale: {
       title: 'Updating your location',

@@ -4,7 +4,7 @@ import type { Translation } from '@/i18n/translation';
 export const ratings: Translation<typeof english> = {
   title: 'حفاظتی ریٹنگ',
   subtitle: 'مسافروں کو کون سا علاقہ کیسا لگا',
-  rateHere: 'اس جگہ کی ریٹنگ دیں',
+  rateHere: 'یہاں کی ریٹنگ دیں',
   waiting_one: 'آپ کی ریٹنگ ابھی بھیجی جانی باقی ہے۔',
   waiting_other: 'آپ کی {{count}} ریٹنگز ابھی بھیجی جانی باقی ہیں۔',
   scores: {
@@ -37,7 +37,7 @@ export const ratings: Translation<typeof english> = {
       message: 'دیکھیں کہ مسافروں کو وہ جگہ کتنی محفوظ لگی۔',
     },
     zoomIn: {
-      title: 'قریب سے دیکھنے کے لیے خانے پر ٹیپ کریں',
+      title: 'زوم کے لیے خانہ چنیں',
       message: 'اتنی دور سے ہر خانہ کئی علاقوں کی اوسط دکھاتا ہے۔',
     },
   },
@@ -48,7 +48,7 @@ export const ratings: Translation<typeof english> = {
     threshold: 'تین مسافروں کی ریٹنگ کے بعد اوسط نظر آئے گی۔',
     count_one: '{{count}} ریٹنگ',
     count_other: '{{count}} ریٹنگز',
-    countAndDate: '{{countText}} · آخری {{date}} کو',
+    countAndDate: '{{countText}} · آخری {{- date}} کو',
     tagCount: '{{tag}} · {{total}}',
     averageLabel: 'پانچ میں سے {{average}}، {{meaning}}',
   },
@@ -56,14 +56,14 @@ export const ratings: Translation<typeof english> = {
     title: 'قریبی علاقے',
     here: 'آپ یہاں ہیں',
     directions: {
-      north: '{{distance}} شمال میں',
-      northEast: '{{distance}} شمال مشرق میں',
-      east: '{{distance}} مشرق میں',
-      southEast: '{{distance}} جنوب مشرق میں',
-      south: '{{distance}} جنوب میں',
-      southWest: '{{distance}} جنوب مغرب میں',
-      west: '{{distance}} مغرب میں',
-      northWest: '{{distance}} شمال مغرب میں',
+      north: '{{distance}} شمال',
+      northEast: '{{distance}} شمال مشرق',
+      east: '{{distance}} مشرق',
+      southEast: '{{distance}} جنوب مشرق',
+      south: '{{distance}} جنوب',
+      southWest: '{{distance}} جنوب مغرب',
+      west: '{{distance}} مغرب',
+      northWest: '{{distance}} شمال مغرب',
     },
   },
   badge: { average: 'حفاظت {{average}}', label: 'اس اسٹاپ کے آس پاس حفاظت: {{rating}}' },
@@ -79,30 +79,9 @@ export const ratings: Translation<typeof english> = {
     privacy: 'کسی کو پتا نہیں چلتا کہ ریٹنگ کس نے دی۔',
     send: 'ریٹنگ بھیجیں',
     sent: 'شکریہ۔ آپ کی ریٹنگ مل گئی۔',
-    allowLocation: 'لوکیشن کی اجازت دیں',
-    openSettings: 'فون کی سیٹنگز کھولیں',
+    locationReason: 'آپ صرف اسی جگہ کی ریٹنگ دے سکتی ہیں جہاں آپ موجود ہیں۔',
   },
   problems: {
-    denied: {
-      title: 'ریٹنگ کے لیے لوکیشن ضروری ہے',
-      message:
-        'آپ صرف اسی جگہ کی ریٹنگ دے سکتی ہیں جہاں آپ موجود ہیں۔ گل راہ کو لوکیشن کی اجازت دیں۔',
-    },
-    blocked: {
-      title: 'ریٹنگ کے لیے لوکیشن ضروری ہے',
-      message:
-        'آپ صرف اسی جگہ کی ریٹنگ دے سکتی ہیں جہاں آپ موجود ہیں۔ فون کی سیٹنگز میں گل راہ کو لوکیشن کی اجازت دیں۔',
-    },
-    servicesOff: {
-      title: 'آپ کے فون کی لوکیشن بند ہے',
-      message:
-        'آپ صرف اسی جگہ کی ریٹنگ دے سکتی ہیں جہاں آپ موجود ہیں۔ آگے بڑھنے کے لیے لوکیشن آن کریں۔',
-    },
-    approximate: {
-      title: 'درست لوکیشن بند ہے',
-      message:
-        'گل راہ کو پتا نہیں چل رہا کہ آپ کس گلی میں ہیں۔ فون کی سیٹنگز میں درست لوکیشن آن کریں۔',
-    },
     locating: {
       title: 'آپ کی لوکیشن ڈھونڈ رہے ہیں',
       message: 'لوکیشن ملتے ہی آپ ریٹنگ بھیج سکیں گی۔',
