@@ -62,8 +62,16 @@ export function formatDistance(t: TFunction, distanceM: number): string {
 
 /** "Amna, Hira and Sana". */
 export function formatList(t: TFunction, items: readonly string[]): string {
-  const leadingItems = items.slice(0, -1).join(t('common.list.separator'));
-  return [leadingItems, items.at(-1)].filter(Boolean).join(t('common.list.lastSeparator'));
+  const [firstItem = '', ...otherItems] = items;
+  return otherItems.reduce((first, second, index) => {
+    const isLast = index === otherItems.length - 1;
+    return t(isLast ? 'common.list.lastPair' : 'common.list.pair', { first, second });
+  }, firstItem);
+}
+
+/** Keeps a phone number on one line inside a sentence. */
+export function preventLineBreaks(text: string): string {
+  return text.replaceAll(' ', '\u00A0');
 }
 
 /** The first character of a name, for avatars and map markers. */

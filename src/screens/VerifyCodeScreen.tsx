@@ -13,6 +13,7 @@ import { Button } from '@/components/ui/Button';
 import { TextField } from '@/components/ui/TextField';
 import { ResendCodeButton } from '@/features/auth/ResendCodeButton';
 import { useAuth } from '@/hooks/useAuth';
+import { preventLineBreaks } from '@/lib/format';
 import { codeSchema, extractDigits } from '@/lib/validation';
 import type { ScreenProps } from '@/navigation/routes';
 import { spacing } from '@/theme/metrics';
@@ -48,7 +49,7 @@ export function VerifyCodeScreen({ route }: ScreenProps<'VerifyCode'>): ReactEle
         <StatusHeader
           hasBackButton
           title={t('auth.code.title')}
-          subtitle={t('auth.code.sentTo', { phone: formattedPhone })}
+          subtitle={t('auth.code.sentTo', { phone: preventLineBreaks(formattedPhone) })}
         />
       }
     >

@@ -49,7 +49,19 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
   });
 
   return (
-    <Screen hero={<WelcomeHeader />}>
+    <Screen
+      hero={<WelcomeHeader />}
+      footer={
+        <View>
+          <Button
+            label={t('auth.welcome.sendCode')}
+            isLoading={codeRequest.isPending}
+            onPress={handleSubmit(({ phone }) => codeRequest.mutate(phone))}
+          />
+          <EmergencyCallButton isQuiet />
+        </View>
+      }
+    >
       <SignedOutNotice />
       <View style={styles.fields}>
         <PhoneField
@@ -79,14 +91,6 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
             {t('auth.welcome.locationNotice')}
           </Text>
         </Card>
-      </View>
-      <View style={styles.fields}>
-        <Button
-          label={t('auth.welcome.sendCode')}
-          isLoading={codeRequest.isPending}
-          onPress={handleSubmit(({ phone }) => codeRequest.mutate(phone))}
-        />
-        <EmergencyCallButton isQuiet />
       </View>
     </Screen>
   );

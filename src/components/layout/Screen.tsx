@@ -1,10 +1,13 @@
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { colors } from '@/theme/colors';
 import { spacing } from '@/theme/metrics';
+
+const SCROLL_THROTTLE_MS = 100;
 
 interface ScreenProps extends PropsWithChildren {
   /** Pinned above the content: a ScreenHeader or a StatusHeader. */
@@ -24,6 +27,8 @@ export function Screen({
   isScrollable = true,
   children,
 }: ScreenProps): ReactElement {
+  const topInset = useSafeAreaInsets().top;
+  const [isHeroScrolled, setIsHeroScrolled] = useState(false);
   const bottomInset = useBottomInset();
   const isFooterScrolled = useHasLargeText() && isScrollable;
   const footerView = footer ? (
@@ -35,7 +40,14 @@ export function Screen({
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       {header}
       {isScrollable ? (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scrolled}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          scrollEventThrottle={SCROLL_THROTTLE_MS}
+          onScroll={({ nativeEvent }) =>
+            setIsHeroScrolled(Boolean(hero) && nativeEvent.contentOffset.y > 0)
+          }
+          contentContainerStyle={styles.scrolled}
+        >
           {hero}
           <View
             style={[
@@ -52,6 +64,7 @@ export function Screen({
         <View style={styles.fixed}>{children}</View>
       )}
       {!isFooterScrolled && footerView}
+      {isHeroScrolled && <View style={[styles.statusBarBackdrop, { height: topInset }]} />}
     </KeyboardAvoidingView>
   );
 }
@@ -59,6 +72,14 @@ export function Screen({
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.surface.page },
   scrolled: { flexGrow: 1 },
+  // Keeps the light status bar readable once the dark hero has scrolled away.
+  statusBarBackdrop: {
+    position: 'absolute',
+    top: 0,
+    start: 0,
+    end: 0,
+    backgroundColor: colors.dark.base,
+  },
   fixed: { flex: 1 },
   content: {
     flexGrow: 1,

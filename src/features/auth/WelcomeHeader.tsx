@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { StatusHeader } from '@/components/layout/StatusHeader';
 import { Text } from '@/components/ui/Text';
@@ -10,19 +10,26 @@ import { radius, size, spacing } from '@/theme/metrics';
 
 import logo from '../../../assets/logo.png';
 
+// On a shorter screen the logo would push the form out of view.
+const MIN_HEIGHT_FOR_LOGO = 700;
+
 export function WelcomeHeader(): ReactElement {
   const { t } = useTranslation();
+  const hasLogo = useWindowDimensions().height >= MIN_HEIGHT_FOR_LOGO;
   return (
     <StatusHeader
       title={t('common.appName')}
       titleVariant="display"
+      action={!hasLogo && <LanguageButton />}
       top={
-        <View style={styles.top}>
-          <View aria-hidden style={styles.logoTile}>
-            <Image source={logo} style={styles.logo} />
+        hasLogo && (
+          <View style={styles.top}>
+            <View aria-hidden style={styles.logoTile}>
+              <Image source={logo} style={styles.logo} />
+            </View>
+            <LanguageButton />
           </View>
-          <LanguageButton />
-        </View>
+        )
       }
     >
       <Text color="inverseSecondary" style={styles.tagline}>

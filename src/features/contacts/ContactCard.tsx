@@ -12,6 +12,7 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { formatExpiry, getContactKind, getContactName } from '@/features/contacts/contactList';
 import { ContactShareRows } from '@/features/sharing/ContactShareRows';
 import { useOutbox } from '@/hooks/useOutbox';
+import { preventLineBreaks } from '@/lib/format';
 import type { ContactView } from '@/services/outbox/projections';
 import { spacing } from '@/theme/metrics';
 
@@ -32,7 +33,7 @@ export function ContactCard({ contact, nowMs, onOpenOptions }: ContactCardProps)
   function getSubtitle(): string | undefined {
     switch (kind) {
       case 'incoming':
-        return t('contacts.wantsToConnect', { phone: contact.formattedPhone });
+        return t('contacts.wantsToConnect', { phone: preventLineBreaks(contact.formattedPhone) });
       case 'outgoing':
         return contact.expiresAt && !isUnsentRequest
           ? formatExpiry(t, contact.expiresAt, nowMs)

@@ -1,17 +1,13 @@
 import { useState, type ReactElement } from 'react';
 
-import { ChoiceRow } from '@/components/ui/ChoiceRow';
+import { ChoiceSheet, type ChoiceProps } from '@/components/ui/ChoiceSheet';
 import type { IconName } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { Sheet } from '@/components/ui/Sheet';
 
-interface OptionPickerProps {
+interface OptionPickerProps extends ChoiceProps<string> {
   label: string;
   icon: IconName;
-  options: { value: string; label: string; description?: string }[];
-  value: string;
-  onChange: (value: string) => void;
 }
 
 /** Shows the selected option, and opens a sheet of them all: for too many or too long labels. */
@@ -34,22 +30,14 @@ export function OptionPicker({
         accessibilityHint={label}
         onPress={() => setIsOpen(true)}
       />
-      <Sheet isVisible={isOpen} title={label} onClose={() => setIsOpen(false)}>
-        <RowGroup role="radiogroup" aria-label={label}>
-          {options.map((option) => (
-            <ChoiceRow
-              key={option.value}
-              title={option.label}
-              subtitle={option.description}
-              isSelected={option === selected}
-              onPress={() => {
-                onChange(option.value);
-                setIsOpen(false);
-              }}
-            />
-          ))}
-        </RowGroup>
-      </Sheet>
+      <ChoiceSheet
+        isVisible={isOpen}
+        title={label}
+        options={options}
+        value={value}
+        onChange={onChange}
+        onClose={() => setIsOpen(false)}
+      />
     </RowGroup>
   );
 }

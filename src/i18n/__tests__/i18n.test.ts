@@ -1,4 +1,4 @@
-import { getScript } from '@/i18n/bidi';
+import { getScript, isolateText } from '@/i18n/bidi';
 import { createI18n, getI18n } from '@/i18n/i18n';
 
 afterEach(() => jest.restoreAllMocks());
@@ -18,7 +18,11 @@ it('picks plural forms without Intl.PluralRules, as on Hermes', () => {
 it('isolates an interpolated number in Urdu', () => {
   const text = getI18n('ur').t('auth.code.sentTo', { phone: '+92 300 5550101' });
 
-  expect(text).toContain('\u2068+92 300 5550101\u2069');
+  expect(text).toContain('\u2066+92 300 5550101\u2069');
+});
+
+it('isolates an Urdu phrase that starts with a Latin name as right-to-left', () => {
+  expect(isolateText('Amna اور Hira')).toBe('\u2067Amna اور Hira\u2069');
 });
 
 it.each(['<b>Sana</b>', '$t(common.back)', '{{name}}'])('keeps the name "%s" as text', (name) => {

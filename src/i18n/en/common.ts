@@ -41,7 +41,7 @@ export const common = {
   distance: { meters: '{{value}} m', kilometers: '{{value}} km' },
   date: '{{day}} {{month}}',
   months: ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'],
-  list: { separator: ', ', lastSeparator: ' and ' },
+  list: { separator: ', ', pair: '{{first}}, {{second}}', lastPair: '{{first}} and {{second}}' },
   inDanger: 'In danger now? Call {{number}}',
   dialerFailed: "This device can't make calls. Dial {{number}} from a phone.",
   retryAfter: { minutes: 'Try again in {{count}} min.', hours: 'Try again in {{count}} hours.' },

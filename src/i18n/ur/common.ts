@@ -57,7 +57,7 @@ export const common: Translation<typeof english> = {
     'نومبر',
     'دسمبر',
   ],
-  list: { separator: '، ', lastSeparator: ' اور ' },
+  list: { separator: '، ', pair: '{{first}}، {{second}}', lastPair: '{{first}} اور {{second}}' },
   inDanger: 'ابھی خطرے میں ہیں؟ {{number}} پر کال کریں',
   dialerFailed: 'اس ڈیوائس سے کال نہیں ہو سکتی۔ کسی فون سے {{number}} ملائیں۔',
   retryAfter: { minutes: '{{count}} منٹ بعد کوشش کریں۔', hours: '{{count}} گھنٹے بعد کوشش کریں۔' },
