@@ -57,6 +57,8 @@ async function runServers(): Promise<void> {
     EXPO_PUBLIC_API_URL: apiUrl,
     REACT_NATIVE_PACKAGER_HOSTNAME: host,
     BROWSER: 'none',
+    // Expo listens on "localhost", which some systems resolve to ::1 first.
+    NODE_OPTIONS: '--dns-result-order=ipv4first',
   };
   const { result } = concurrently(
     [
@@ -68,7 +70,7 @@ async function runServers(): Promise<void> {
       },
       {
         name: 'metro',
-        command: `${expoStart} --dev-client --port ${ports.METRO_PORT}`,
+        command: `${expoStart} --port ${ports.METRO_PORT}`,
         env: expoEnvironment,
       },
       {
