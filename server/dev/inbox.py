@@ -13,7 +13,7 @@ from sqlalchemy import select
 from dev.fakes import SentPush, SentText
 from gulrah.clock import Clock
 from gulrah.dependencies import UnitOfWorkDep
-from gulrah.notifications.authority_mail import build_authority_subject
+from gulrah.notifications.authority_mail import build_authority_headline
 from gulrah.notifications.senders import AuthorityRecord
 from gulrah.pages import TEMPLATES
 from gulrah.schemas import ApiModel
@@ -51,7 +51,7 @@ class Inbox:
         self.add_message(
             kind="authority",
             recipient=record.city_id,
-            text=build_authority_subject(record),
+            text=build_authority_headline(record),
             link=record.link,
             data=record.model_dump(mode="json"),
         )

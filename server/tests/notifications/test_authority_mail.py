@@ -86,4 +86,4 @@ async def test_resolution_is_mailed(env, mailbox, rider):
     await rider.resolve_alert(alert["id"])
     await env.dispatch()
 
-    assert mailbox.get_last_message()["Subject"] == "Gulrah: Sana is safe"
+    assert mailbox.get_last_message()["Subject"] == f"Gulrah: {rider.phone} is safe"

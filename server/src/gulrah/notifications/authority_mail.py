@@ -6,18 +6,24 @@ from gulrah import phrases
 from gulrah.i18n import Language
 from gulrah.notifications.senders import AuthorityRecord
 
+HEADLINES = {
+    "alert.raised": "Gulrah ALERT: {rider} needs help",
+    "alert.resolved": "Gulrah: {rider} is safe",
+    "alert.test": "Gulrah TEST: nobody needs help",
+}
+
 
 def build_authority_subject(record: AuthorityRecord) -> str:
-    subjects = {
-        "alert.raised": f"Gulrah ALERT: {record.display_name} needs help",
-        "alert.resolved": f"Gulrah: {record.display_name} is safe",
-        "alert.test": "Gulrah TEST: nobody needs help",
-    }
-    return subjects[record.type]
+    """Name her by number: `email` would decode RFC 2047 words in a name, line breaks included."""
+    return HEADLINES[record.type].format(rider=record.phone)
+
+
+def build_authority_headline(record: AuthorityRecord) -> str:
+    return HEADLINES[record.type].format(rider=record.display_name)
 
 
 def build_authority_text(record: AuthorityRecord, timezone: str) -> str:
-    lines = [build_authority_subject(record), ""]
+    lines = [build_authority_headline(record), ""]
     if record.link and not record.resolved_at:
         lines += ["Her latest position, and the button to mark this received:", record.link, ""]
     lines += [f"Name: {record.display_name}", f"Number: {record.phone}"]
