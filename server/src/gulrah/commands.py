@@ -6,7 +6,7 @@ from typing import TypeVar
 
 import asyncpg
 from pydantic import ValidationError
-from sqlalchemy.exc import ProgrammingError
+from sqlalchemy.exc import DBAPIError, ProgrammingError
 
 from gulrah.database import Database
 from gulrah.errors import ApiError
@@ -51,5 +51,7 @@ async def check_connection(database: Database) -> None:
     try:
         async with database.engine.connect():
             pass
-    except (OSError, asyncpg.PostgresError) as error:
-        raise SystemExit(f"Error: cannot connect to PostgreSQL at DATABASE_URL: {error}") from None
+    except (OSError, DBAPIError) as error:
+        cause = error.orig if isinstance(error, DBAPIError) else error
+        reason = str(cause).partition("\n")[0] or type(cause).__name__
+        raise SystemExit(f"Error: cannot connect to PostgreSQL at DATABASE_URL: {reason}") from None

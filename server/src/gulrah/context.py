@@ -6,7 +6,7 @@ from contextlib import asynccontextmanager
 from dataclasses import dataclass, field
 
 from gulrah.auth.sessions import get_session_ids
-from gulrah.database import Database
+from gulrah.database import Database, Workload
 from gulrah.limits import RequestLimiter
 from gulrah.notifications.senders import AuthorityChannel, PushSender, SmsSender
 from gulrah.realtime.gateway import RealtimeGateway
@@ -26,9 +26,9 @@ class AppContext:
     dispatch_signal: asyncio.Event = field(default_factory=asyncio.Event)
 
     @asynccontextmanager
-    async def begin(self) -> AsyncIterator[UnitOfWork]:
+    async def begin(self, workload: Workload = Workload.OTHER) -> AsyncIterator[UnitOfWork]:
         """Run a transaction; after its commit, wake the dispatcher and emit its events."""
-        async with self.database.begin() as uow:
+        async with self.database.begin(workload) as uow:
             yield uow
             # Events are addressed to sessions, so a revoked phone that is still connected
             # receives none.

@@ -4,7 +4,7 @@ import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from datetime import datetime
-from enum import StrEnum
+from enum import StrEnum, auto
 from typing import Any, ClassVar
 
 import asyncpg
@@ -17,9 +17,25 @@ from sqlalchemy.pool import ConnectionPoolEntry
 from gulrah.clock import Clock, get_utc_now
 from gulrah.unit_of_work import UnitOfWork
 
-POOL_SIZE = 10
 LOCK_POOL_SIZE = 3
 CONNECT_TIMEOUT_S = 10
+
+
+class Workload(StrEnum):
+    ALERT = auto()
+    FIRST_ATTEMPT = auto()
+    RETRY = auto()
+    OTHER = auto()
+
+
+# Each workload has its own share of the pool, so that a backlog in one delays no other.
+CONNECTION_COUNT_BY_WORKLOAD = {
+    Workload.ALERT: 3,
+    Workload.FIRST_ATTEMPT: 3,
+    Workload.RETRY: 2,
+    Workload.OTHER: 6,
+}
+POOL_SIZE = sum(CONNECTION_COUNT_BY_WORKLOAD.values())
 
 
 class Base(DeclarativeBase):
@@ -79,12 +95,15 @@ class Database:
         )
         self._create_session = async_sessionmaker(self.engine, expire_on_commit=False)
         # The pool does not serve its waiters in order, which starves some under load.
-        self._pool_semaphore = asyncio.Semaphore(POOL_SIZE)
+        self._semaphore_by_workload = {
+            workload: asyncio.Semaphore(count)
+            for workload, count in CONNECTION_COUNT_BY_WORKLOAD.items()
+        }
 
     @asynccontextmanager
-    async def begin(self) -> AsyncIterator[UnitOfWork]:
+    async def begin(self, workload: Workload = Workload.OTHER) -> AsyncIterator[UnitOfWork]:
         """Commit on success and roll back on error. Nesting can exhaust the pool and deadlock."""
-        async with self._pool_semaphore, self._create_session.begin() as session:
+        async with self._semaphore_by_workload[workload], self._create_session.begin() as session:
             yield UnitOfWork(session=session, now=self.clock())
 
     @asynccontextmanager

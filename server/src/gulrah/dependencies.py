@@ -9,7 +9,9 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from gulrah.auth.sessions import authenticate_session, decode_token
 from gulrah.context import AppContext
+from gulrah.database import Workload
 from gulrah.errors import ApiError, ErrorCode
+from gulrah.limits import is_alert_request
 from gulrah.unit_of_work import UnitOfWork
 from gulrah.users.models import User
 
@@ -22,8 +24,9 @@ async def get_context(request: Request) -> AppContext:
 ContextDep = Annotated[AppContext, Depends(get_context)]
 
 
-async def begin_unit_of_work(context: ContextDep) -> AsyncIterator[UnitOfWork]:
-    async with context.begin() as uow:
+async def begin_unit_of_work(request: Request, context: ContextDep) -> AsyncIterator[UnitOfWork]:
+    workload = Workload.ALERT if is_alert_request(request.scope) else Workload.OTHER
+    async with context.begin(workload) as uow:
         yield uow
 
 

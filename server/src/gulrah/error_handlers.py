@@ -1,6 +1,5 @@
 """Turns every failure of a request into an `ErrorBody` response."""
 
-import asyncpg
 import structlog
 from fastapi import FastAPI, Request, Response
 from fastapi.exceptions import RequestValidationError
@@ -13,6 +12,8 @@ from gulrah.errors import ApiError, ErrorBody, ErrorCode
 logger = structlog.get_logger()
 
 ERROR_CODE_BY_STATUS = {404: ErrorCode.NOT_FOUND, 413: ErrorCode.BODY_TOO_LARGE}
+# Connection exception, insufficient resources, and operator intervention such as a restart.
+OUTAGE_SQLSTATE_CLASSES = ("08", "53", "57")
 
 
 def build_error_response(error: ApiError) -> Response:
@@ -39,9 +40,6 @@ def add_error_handlers(app: FastAPI) -> None:
         return JSONResponse(body.model_dump(exclude_none=True), error.status_code, error.headers)
 
     @app.exception_handler(OSError)
-    @app.exception_handler(asyncpg.OperatorInterventionError)
-    @app.exception_handler(asyncpg.PostgresConnectionError)
-    @app.exception_handler(asyncpg.TooManyConnectionsError)
     async def handle_connect_error(_request: Request, error: Exception) -> Response:
         logger.error("database_unavailable", error_type=type(error).__name__)
         return build_error_response(
@@ -50,7 +48,8 @@ def add_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(DBAPIError)
     async def handle_database_error(request: Request, error: DBAPIError) -> Response:
-        if not error.connection_invalidated:
+        sqlstate = getattr(error.orig, "sqlstate", None) or ""
+        if not (error.connection_invalidated or sqlstate.startswith(OUTAGE_SQLSTATE_CLASSES)):
             raise error
         return await handle_connect_error(request, error)
 

@@ -3,6 +3,8 @@
 from collections import Counter
 from uuid import UUID
 
+from starlette.types import Scope
+
 from gulrah.clock import Clock
 from gulrah.errors import ApiError, ErrorCode
 
@@ -11,6 +13,14 @@ MAX_SOCKET_MESSAGE_BYTES = 4 * 1024
 WINDOW_S = 60
 # Carriers put many riders behind one address.
 ADDRESS_LIMIT_FACTOR = 10
+
+
+def is_alert_request(scope: Scope) -> bool:
+    """Return whether the request raises, resolves or acknowledges an alert, or opens its link."""
+    path: str = scope["path"]
+    return path.startswith("/a/") or (
+        scope.get("method") == "POST" and path.startswith("/v1/alerts")
+    )
 
 
 class RequestLimiter:

@@ -12,11 +12,9 @@ from gulrah.context import AppContext
 from gulrah.dependencies import get_client_address
 from gulrah.error_handlers import build_error_response
 from gulrah.errors import ApiError
-from gulrah.limits import MAX_BODY_BYTES
+from gulrah.limits import MAX_BODY_BYTES, is_alert_request
 
 SERVER_TIME_HEADER = "X-Server-Time"
-# No rate limit stands between an alert and its recipients.
-UNLIMITED_PATH_PREFIXES = ("/v1/alerts", "/a/", "/health/")
 
 
 class ResponseHeadersMiddleware:
@@ -59,6 +57,10 @@ class BodyLimitMiddleware:
         await self.app(scope, receive_within_limit, send)
 
 
+def is_exempt_from_rate_limit(scope: Scope) -> bool:
+    return is_alert_request(scope) or scope["path"].startswith("/health/")
+
+
 class RateLimitMiddleware:
     """Counts a request against its session, or without a valid token against its address."""
 
@@ -67,7 +69,7 @@ class RateLimitMiddleware:
         self.context = context
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
-        if scope["type"] != "lifespan" and not scope["path"].startswith(UNLIMITED_PATH_PREFIXES):
+        if scope["type"] != "lifespan" and not is_exempt_from_rate_limit(scope):
             try:
                 await self.count_request(HTTPConnection(scope))
             except ApiError as error:

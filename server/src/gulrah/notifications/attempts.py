@@ -10,6 +10,7 @@ import structlog
 from gulrah.alerts.deliveries import record_delivery_outcome
 from gulrah.auth.sessions import find_session
 from gulrah.context import AppContext
+from gulrah.database import Workload
 from gulrah.i18n import Language
 from gulrah.notifications import service
 from gulrah.notifications.composers import Composer, ComposeRequest, UserMessage
@@ -29,7 +30,8 @@ async def attempt_notification(
     context: AppContext, composers: Composers, notification: Notification
 ) -> None:
     """No database connection is held while sending, so a slow recipient delays no other."""
-    async with context.begin() as uow:
+    workload = Workload.RETRY if notification.attempt_count > 1 else Workload.FIRST_ATTEMPT
+    async with context.begin(workload) as uow:
         started_at = uow.now
         await lock_users(uow, user_ids=[notification.rider_id])
         if await uow.session.get(Notification, notification.id) is None:
@@ -41,7 +43,7 @@ async def attempt_notification(
 
     is_delivered = await run_send(send, notification)
 
-    async with context.begin() as uow:
+    async with context.begin(workload) as uow:
         await lock_users(uow, user_ids=[notification.rider_id])
         if is_delivered:
             await service.record_success(uow, notification=notification)

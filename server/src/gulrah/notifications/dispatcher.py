@@ -8,25 +8,32 @@ from datetime import timedelta
 import structlog
 
 from gulrah.context import AppContext
+from gulrah.database import Workload
 from gulrah.notifications.attempts import Composers, attempt_notification
 from gulrah.notifications.models import Channel, Notification
 from gulrah.notifications.senders import SEND_TIMEOUT_S
-from gulrah.notifications.service import claim_due_notifications
+from gulrah.notifications.service import Queue, claim_due_notifications, list_due_queues
 
 logger = structlog.get_logger()
 
 POLL_INTERVAL_S = 1
 LEASE = timedelta(seconds=SEND_TIMEOUT_S + 5)
-# The limit is per channel, so that a hanging gateway leaves the other channels free.
-MAX_ATTEMPTS_PER_CHANNEL = 200
+# The limit is per queue, so that a hanging gateway or a backlog of retries delays no new alert.
+MAX_ATTEMPTS_PER_QUEUE = 200
+# One rider's attempts are composed one at a time. The authority has no socket event, so it leads.
+QUEUES = [
+    Queue(channel, is_retry)
+    for is_retry in (False, True)
+    for channel in (Channel.AUTHORITY, Channel.PUSH, Channel.SMS)
+]
 
 
 class Dispatcher:
     def __init__(self, context: AppContext, composers: Composers) -> None:
         self.context = context
         self.composers = composers
-        self.tasks_by_channel: dict[Channel, set[asyncio.Task[None]]] = {
-            channel: set() for channel in Channel
+        self.tasks_by_queue: dict[Queue, set[asyncio.Task[None]]] = {
+            queue: set() for queue in QUEUES
         }
         self.is_stopping = False
 
@@ -59,18 +66,19 @@ class Dispatcher:
 
     async def start_due_attempts(self) -> int:
         """Start an attempt for each due notification, and return their count."""
-        notifications: list[Notification] = []
-        async with self.context.begin() as uow:
-            for channel, tasks in self.tasks_by_channel.items():
-                notifications += await claim_due_notifications(
-                    uow, channel=channel, limit=MAX_ATTEMPTS_PER_CHANNEL - len(tasks), lease=LEASE
+        claims: list[tuple[Queue, Notification]] = []
+        async with self.context.begin(Workload.ALERT) as uow:
+            for queue in sorted(await list_due_queues(uow), key=QUEUES.index):
+                limit = MAX_ATTEMPTS_PER_QUEUE - len(self.tasks_by_queue[queue])
+                notifications = await claim_due_notifications(
+                    uow, channel=queue.channel, is_retry=queue.is_retry, limit=limit, lease=LEASE
                 )
-        for notification in notifications:
-            tasks = self.tasks_by_channel[notification.channel]
+                claims += [(queue, notification) for notification in notifications]
+        for queue, notification in claims:
             task = asyncio.create_task(self.run_attempt(notification))
-            tasks.add(task)
-            task.add_done_callback(tasks.discard)
-        return len(notifications)
+            self.tasks_by_queue[queue].add(task)
+            task.add_done_callback(self.tasks_by_queue[queue].discard)
+        return len(claims)
 
     async def run_attempt(self, notification: Notification) -> None:
         try:
@@ -80,4 +88,4 @@ class Dispatcher:
             logger.exception("attempt_failed", notification_id=str(notification.id))
 
     async def wait_for_attempts(self) -> None:
-        await asyncio.gather(*(task for tasks in self.tasks_by_channel.values() for task in tasks))
+        await asyncio.gather(*(task for tasks in self.tasks_by_queue.values() for task in tasks))

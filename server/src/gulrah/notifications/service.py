@@ -17,6 +17,15 @@ LIFETIME_BY_KIND = {
     NotificationKind.CONTACT_REQUEST: timedelta(minutes=10),
     NotificationKind.CHECK_IN_STARTED: timedelta(minutes=10),
 }
+IS_RETRY = Notification.attempt_count > 0
+
+
+@dataclass(frozen=True)
+class Queue:
+    """The first attempts, or the retries, of one channel."""
+
+    channel: Channel
+    is_retry: bool
 
 
 @dataclass(frozen=True)
@@ -115,17 +124,24 @@ async def cancel_notifications(
     return notifications.all()
 
 
+def is_due(uow: UnitOfWork) -> ColumnElement[bool]:
+    return (Notification.next_attempt_at <= uow.now) & (Notification.expires_at > uow.now)
+
+
+async def list_due_queues(uow: UnitOfWork) -> set[Queue]:
+    rows = await uow.session.execute(
+        select(Notification.channel, IS_RETRY).where(is_due(uow)).distinct()
+    )
+    return {Queue(channel, is_retry) for channel, is_retry in rows}
+
+
 async def claim_due_notifications(
-    uow: UnitOfWork, *, channel: Channel, limit: int, lease: timedelta
+    uow: UnitOfWork, *, channel: Channel, limit: int, lease: timedelta, is_retry: bool = False
 ) -> Sequence[Notification]:
     """Hide due notifications from all dispatchers for `lease`, so a crash only delays them."""
     due_ids = (
         select(Notification.id)
-        .where(
-            Notification.channel == channel,
-            Notification.next_attempt_at <= uow.now,
-            Notification.expires_at > uow.now,
-        )
+        .where(Notification.channel == channel, IS_RETRY.is_(is_retry), is_due(uow))
         .order_by(Notification.attempt_count, Notification.next_attempt_at)
         .limit(limit)
         .with_for_update(skip_locked=True)

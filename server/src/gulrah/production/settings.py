@@ -1,6 +1,7 @@
 """The settings of the production adapters and of the HTTP server."""
 
 import re
+from ipaddress import ip_network
 from typing import Annotated
 
 from pydantic import (
@@ -35,7 +36,8 @@ class MailSettings(EnvironmentSettings):
     @field_validator("smtp_security")
     @classmethod
     def require_tls(cls, security: SmtpSecurity, info: ValidationInfo) -> SmtpSecurity:
-        if security is SmtpSecurity.NONE and info.data.get("smtp_host") not in LOOPBACK_HOSTS:
+        host = info.data.get("smtp_host")
+        if security is SmtpSecurity.NONE and host and host not in LOOPBACK_HOSTS:
             raise ValueError("must be starttls or tls unless SMTP_HOST is localhost or 127.0.0.1")
         return security
 
@@ -68,8 +70,9 @@ class ProductionSettings(MailSettings, Settings):
     sms_address_pattern: str
     push_relay_url: Annotated[str, AfterValidator(check_tls_url)] | None = None
     push_relay_secret: SecretStr | None = None
-    trusted_proxies: Annotated[list[IPvAnyNetwork], NoDecode, CommaSeparated] = Field(
-        default_factory=lambda: ["127.0.0.1", "::1"]
+    trusted_proxies: Annotated[tuple[IPvAnyNetwork, ...], NoDecode, CommaSeparated] = (
+        ip_network("127.0.0.1"),
+        ip_network("::1"),
     )
     metrics_token: StrongSecret | None = None
     requests_per_minute: PositiveInt = 600

@@ -43,7 +43,6 @@ class RealtimeGateway:
         try:
             yield
         finally:
-            await self.server.shutdown()
             if self.relay:
                 await self.relay.stop()
 
