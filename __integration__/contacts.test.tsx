@@ -203,7 +203,7 @@ describe('a contact', () => {
   it('can be unblocked', async () => {
     const { api } = await renderContacts([{ ...AMNA, status: 'blocked' }]);
 
-    await pressButton(/^Amna/);
+    await pressButton('Unblock');
     await pressButton('Unblock');
 
     expect(api.listRequests('post', '/v1/contacts/{contact_id}/unblock')).toHaveLength(1);

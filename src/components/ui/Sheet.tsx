@@ -7,7 +7,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DirectionView } from '@/components/ui/DirectionView';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
-import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { colors } from '@/theme/colors';
 import { radius, spacing } from '@/theme/metrics';
 
@@ -18,14 +17,14 @@ export interface SheetProps extends PropsWithChildren {
 }
 
 /**
- * A modal bottom sheet. It hides while another screen, such as an incoming alert, is on top.
+ * A modal bottom sheet. It fades, which also suits reduced motion, and hides while another
+ * screen, such as an incoming alert, is on top.
  * iOS cannot present one modal while another is closing: swap the content of one Sheet instead.
  */
 export function Sheet({ isVisible, title, onClose, children }: SheetProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
-  const isMotionReduced = useReducedMotion();
 
   return (
     <Modal
@@ -33,7 +32,7 @@ export function Sheet({ isVisible, title, onClose, children }: SheetProps): Reac
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType={isMotionReduced ? 'none' : 'fade'}
+      animationType="fade"
       aria-modal
       aria-label={title}
       onRequestClose={onClose}

@@ -89,8 +89,17 @@ export function ContactCard({ contact, nowMs, onOpenOptions }: ContactCardProps)
           </ButtonRow>
         </View>
       )}
+      {kind === 'blocked' && (
+        <Button
+          label={t('contacts.actions.unblock.label')}
+          variant="secondary"
+          size="compact"
+          onPress={onOpenOptions}
+          style={styles.answers}
+        />
+      )}
     </RowGroup>
   );
 }
 
-const styles = StyleSheet.create({ answers: { paddingBottom: spacing.lg } });
+const styles = StyleSheet.create({ answers: { marginBottom: spacing.lg } });
