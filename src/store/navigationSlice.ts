@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { accountCleared } from './actions';
+import { accountCleared, alertResolved } from './actions';
 
 /** A screen that a service asks for. It waits here until the navigator is ready. */
 export type NavigationIntent =
@@ -21,7 +21,12 @@ export const navigationSlice = createSlice({
     }),
     navigationHandled: () => initialState,
   },
-  extraReducers: (builder) => builder.addCase(accountCleared, () => initialState),
+  extraReducers: (builder) =>
+    builder
+      .addCase(accountCleared, () => initialState)
+      .addCase(alertResolved, (state) =>
+        state.intent?.kind === 'ownAlert' ? initialState : state,
+      ),
 });
 
 export const { navigationRequested, navigationHandled } = navigationSlice.actions;

@@ -158,8 +158,9 @@ describe('useOpenCheckIns', () => {
     expect(app.api.data.checkIns.own).toBeNull();
   });
 
-  test('shows the deadline that an extension moved', async () => {
+  test('shows the deadline that an extension moved, without a refetch', async () => {
     const app = await renderRuntimeHook(useOpenCheckIns, withCheckIn);
+    app.api.setFault('get', '/v1/check-ins/open', 'unreachable');
     const { id: checkInId, deadlineAt } = app.result.current.data.own;
     await enqueueWrite(app, { kind: 'extendCheckIn', checkInId, deadlineAt });
     expect(Date.parse(app.result.current.data.own.deadlineAt) - Date.parse(deadlineAt)).toBe(

@@ -11,6 +11,7 @@ import {
   countdownStarted,
   selectOpenAlertId,
 } from '@/store/alertSlice';
+import { navigationRequested } from '@/store/navigationSlice';
 import { observeState } from '@/store/store';
 
 export const COUNTDOWN_DURATION_MS = 5_000;
@@ -65,6 +66,8 @@ export function createOwnAlertService(context: ServiceContext, outbox: Outbox): 
     start() {
       // A restored countdown was interrupted by an app kill, which counts as leaving the app.
       if (getDeadlineMs() !== null) sendNow();
+      // An unsent alert's screen has the dialer and the text to her contacts.
+      if (store.getState().alert.unsent) store.dispatch(navigationRequested({ kind: 'ownAlert' }));
       return combineUnsubscribes([
         runWhile(store, ({ alert }) => alert.countdownDeadlineMs !== null, startCountdownTimer),
         runWhile(store, ({ alert }) => alert.unsent !== null, startFailureTimer),

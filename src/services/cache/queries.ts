@@ -12,6 +12,9 @@ import type { ServiceContext } from '@/services/context';
 import { alertSynchronized } from '@/store/alertSlice';
 import { selectHasQueuedWrite } from '@/store/outboxSlice';
 
+/** No event announces a change to a city, such as its UTC offset. */
+const CITIES_STALE_TIME_MS = 10 * 60_000;
+
 /** Returns the incoming alerts, and puts her own alert in the store, which owns it. */
 async function fetchOpenAlerts(
   { api, store }: ServiceContext,
@@ -44,7 +47,10 @@ export function createQueries(context: ServiceContext) {
 
   return {
     user: defineQuery(queryKeys.user, (signal) => getUser(api, signal)),
-    cities: defineQuery(queryKeys.cities, (signal) => listCities(api, signal)),
+    cities: {
+      ...defineQuery(queryKeys.cities, (signal) => listCities(api, signal)),
+      staleTime: CITIES_STALE_TIME_MS,
+    },
     contacts: defineQuery(queryKeys.contacts, (signal) => listContacts(api, signal)),
     outgoingShares: defineQuery(queryKeys.outgoingShares, (signal) =>
       listOutgoingShares(api, signal),

@@ -162,7 +162,13 @@ const handlers: Handlers = {
   },
 
   async extendCheckIn({ api, queryClient }, { checkInId, deadlineAt }) {
-    await extendCheckIn(api, checkInId, deadlineAt);
+    const own = await extendCheckIn(api, checkInId, deadlineAt);
+    updateQueryData<OpenCheckIns>(
+      queryClient,
+      queryKeys.openCheckIns,
+      // She may have ended the check-in since.
+      (checkIns) => (checkIns?.own?.id === own.id ? { ...checkIns, own } : checkIns),
+    );
     refreshQueries(queryClient, queryKeys.openCheckIns, queryKeys.outgoingShares);
   },
 
