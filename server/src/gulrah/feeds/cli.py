@@ -1,3 +1,4 @@
+import asyncio
 from collections.abc import Awaitable, Callable
 from pathlib import Path
 from tempfile import TemporaryDirectory
@@ -72,7 +73,9 @@ def import_realtime_feeds(
         if not urls:
             raise FeedError("The city has no realtime URL; pass a file")
         for source, url in urls.items():
-            summary = await refresh_realtime(database, city_id=city_id, source=source, url=url)
+            summary = await refresh_realtime(
+                database, asyncio.Lock(), city_id=city_id, source=source, url=url
+            )
             _print_realtime_summary(source, summary)
 
     _run_import(

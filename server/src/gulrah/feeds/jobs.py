@@ -31,10 +31,13 @@ async def refresh_schedules(context: AppContext) -> None:
 
 
 async def refresh_realtime_feeds(context: AppContext) -> None:
+    # Imports run one at a time, which leaves the connection pool to alerts.
+    import_lock = asyncio.Lock()
+
     async def refresh_feed(city: City, source: PredictionSource, url: str) -> None:
         with _log_failure(city, source):
             summary = await refresh_realtime(
-                context.database, city_id=city.id, source=source, url=url
+                context.database, import_lock, city_id=city.id, source=source, url=url
             )
             logger.debug("realtime_imported", city_id=city.id, feed=source, **asdict(summary))
 

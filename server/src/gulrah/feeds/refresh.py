@@ -13,6 +13,7 @@ from gulrah.cities.models import City
 from gulrah.database import Database
 from gulrah.feeds.download import Validators, download_feed
 from gulrah.feeds.errors import FeedError
+from gulrah.feeds.locks import try_lock_feed
 from gulrah.feeds.realtime.importer import RealtimeSummary, import_realtime
 from gulrah.feeds.realtime.messages import MAX_MESSAGE_BYTES
 from gulrah.feeds.service import compute_checksum
@@ -71,14 +72,22 @@ async def refresh_schedule(database: Database, city: City, import_lock: asyncio.
 
 
 async def refresh_realtime(
-    database: Database, *, city_id: str, source: PredictionSource, url: str
+    database: Database,
+    import_lock: asyncio.Lock,
+    *,
+    city_id: str,
+    source: PredictionSource,
+    url: str,
 ) -> RealtimeSummary:
     """On FeedError the stored predictions remain, and readers drop them as they age."""
     body = io.BytesIO()
     await download_feed(
         url, body, timeout_s=REALTIME_DOWNLOAD_TIMEOUT_S, max_bytes=MAX_MESSAGE_BYTES
     )
-    async with database.begin() as uow:
+    async with import_lock, database.begin() as uow:
+        # Waiting for this city's new timetable would hold up the other cities.
+        if not await try_lock_feed(uow, city_id=city_id):
+            raise FeedError("Another import of this city is running")
         return await import_realtime(uow, city_id=city_id, source=source, data=body.getvalue())
 
 

@@ -17,6 +17,8 @@ from gulrah.database import Base
 MAX_PREDICTION_AGE_S = 120
 # The predicted time of a stop that the bus has passed or will not serve. It is never upcoming.
 NOT_SERVED_EPOCH = 0
+# Simultaneous arrivals are ordered by trip id, whatever the database's locale.
+TRIP_ID_TYPE = Text(collation="C")
 
 
 class Feed(Base):
@@ -120,7 +122,7 @@ class ScheduledTrip(Base):
     __table_args__ = (Index(None, "city_id", "pattern_index", "service_id", "end_time_s"),)
 
     city_id: Mapped[str] = mapped_column(primary_key=True)
-    trip_id: Mapped[str] = mapped_column(primary_key=True)
+    trip_id: Mapped[str] = mapped_column(TRIP_ID_TYPE, primary_key=True)
     pattern_index: Mapped[int]
     service_id: Mapped[str]
     # Seconds from the service day's origin. Only a frequency trip starts more than once.
@@ -145,7 +147,7 @@ class Prediction(Base):
     __table_args__ = (Index(None, "city_id", "pattern_index"),)
 
     city_id: Mapped[str] = mapped_column(primary_key=True)
-    trip_id: Mapped[str] = mapped_column(primary_key=True)
+    trip_id: Mapped[str] = mapped_column(TRIP_ID_TYPE, primary_key=True)
     start_epoch: Mapped[int] = mapped_column(BigInteger, primary_key=True)
     source: Mapped[PredictionSource] = mapped_column(primary_key=True)
     pattern_index: Mapped[int]

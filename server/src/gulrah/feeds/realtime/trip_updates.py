@@ -94,8 +94,7 @@ class UpdatedRun:
         """Return how many of the first stops lie behind the bus."""
         for index, time in reversed(list(enumerate(times))):
             if time and NOT_SERVED_EPOCH < time.departure_epoch < observed_epoch:
-                # This stop keeps its time, so that the arrival at a trip's last stop is known.
-                return index
+                return index + 1
 
         # Agencies drop passed stops from the update, so it begins at the bus's next stop. An
         # update that begins far ahead, or before the trip does, says nothing of earlier stops.

@@ -51,6 +51,10 @@ class FeedArchive:
     def has_file(self, file_name: str) -> bool:
         return file_name in self._members
 
+    def has_column(self, file_name: str, column_name: str) -> bool:
+        with self._open_reader(file_name) as reader:
+            return column_name in _normalize_header(next(filter(any, reader), []))
+
     def read_rows(self, file_name: str, columns: Sequence[Column]) -> Iterator[tuple[Any, ...]]:
         for batch in self.read_batches(file_name, columns):
             yield from zip(*batch, strict=True)
@@ -174,11 +178,15 @@ def _find_members(zip_file: zipfile.ZipFile) -> dict[str, zipfile.ZipInfo]:
     return {path.name: member for path, member in members.items() if path.parent == directory}
 
 
+def _normalize_header(header: list[str]) -> list[str]:
+    return [name.strip().lower() for name in header]
+
+
 def _find_column_indexes(
     file_name: str, line_number: int, header: list[str], columns: Sequence[Column]
 ) -> list[int]:
     """Return each column's index in the header, or -1 for an absent optional column."""
-    names = [name.strip().lower() for name in header]
+    names = _normalize_header(header)
     location = f"{file_name} line {line_number}"
     for separator, separator_name in ((";", "semicolons"), ("\t", "tabs")):
         if len(names) == 1 and separator in names[0]:

@@ -12,6 +12,7 @@ from gulrah.feeds.schedule.records import StopRecord, TripRecord
 from gulrah.feeds.schedule.shapes import build_path
 from gulrah.feeds.schedule.stop_times import (
     FILE_NAME,
+    NO_STOP_INDEX,
     Integers,
     StopTimes,
     StopTimeTable,
@@ -57,7 +58,7 @@ class PatternBuilder:
     def build_patterns(self) -> list[TripPattern]:
         patterns: dict[object, TripPattern] = {}
         for trip_index, row_indexes, stop_times in self.table.iterate_trips():
-            if len(row_indexes) < 2:
+            if len(row_indexes) < 2 or self._is_flexible(stop_times):
                 continue
             trip = self.trips[trip_index]
             self._check_terminal_times(trip, row_indexes, stop_times)
@@ -70,6 +71,12 @@ class PatternBuilder:
                 patterns[key] = self._build_pattern(trip, stop_times)
             patterns[key].trips.append(self._build_trip(trip, stop_times, patterns[key]))
         return list(patterns.values())
+
+    def _is_flexible(self, stop_times: StopTimes) -> bool:
+        return self.table.has_flexible_trips and (
+            NO_STOP_INDEX in stop_times.stop_indexes
+            or BLANK_TIME in stop_times.departures_s[[0, -1]]
+        )
 
     def _check_terminal_times(
         self, trip: TripRecord, row_indexes: Integers, stop_times: StopTimes

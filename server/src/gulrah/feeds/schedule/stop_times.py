@@ -25,6 +25,7 @@ from gulrah.transit.service_days import SECONDS_PER_DAY
 Integers = NDArray[np.int32]
 
 FILE_NAME = "stop_times.txt"
+NO_STOP_INDEX = -1
 HAS_PICKUP_BY_TYPE = {0: True, 1: False, 2: True, 3: True}
 
 
@@ -44,6 +45,8 @@ class StopTimeTable:
     """Rows sorted by trip and stop_sequence."""
 
     headsigns: list[str]
+    # GTFS-Flex rows have a zone instead of a stop, and a window instead of times.
+    has_flexible_trips: bool
     trip_indexes: Integers
     # The index of each row in the file, for error messages.
     row_indexes: Integers
@@ -69,6 +72,9 @@ def read_stop_times(
     parse_stop = create_reference_parser(
         _index_values(stop_ids), "a stop (location_type 0) in stops.txt"
     )
+    has_flexible_trips = archive.has_column(FILE_NAME, "start_pickup_drop_off_window")
+    if has_flexible_trips:
+        parse_stop = allow_blank(parse_stop, NO_STOP_INDEX)
     parse_pickup = allow_blank(create_enum_parser(HAS_PICKUP_BY_TYPE), True)
     columns = [
         Column("trip_id", parse_trip),
@@ -94,7 +100,9 @@ def read_stop_times(
     arrivals_s, departures_s = stop_times.arrivals_s, stop_times.departures_s
     np.copyto(arrivals_s, departures_s, where=arrivals_s == BLANK_TIME)
     np.copyto(departures_s, arrivals_s, where=departures_s == BLANK_TIME)
-    return StopTimeTable(list(headsign_indexes), arrays[0], row_indexes, stop_times)
+    return StopTimeTable(
+        list(headsign_indexes), has_flexible_trips, arrays[0], row_indexes, stop_times
+    )
 
 
 def compute_offsets(stop_times: StopTimes, distances_m: Floats) -> tuple[Integers, Integers]:

@@ -63,7 +63,7 @@ def parse_timetable(path: Path, now: datetime, report_progress: Callable[[str], 
         raise FeedError("stop_times.txt has no trip with at least two stops")
     if skipped_trip_count := len(trips) - len(timed_trips):
         archive.add_warning(
-            f"trips.txt: {skipped_trip_count} trips have fewer than two stop times and are skipped"
+            f"trips.txt: {skipped_trip_count} trips without two fixed stop times are skipped"
         )
     today = now.astimezone(timezone).date()
     services_by_date = calendar.expand({trip.service_id for trip in timed_trips}, today)

@@ -31,7 +31,7 @@ def upgrade() -> None:
     op.create_table(
         "predictions",
         sa.Column("city_id", sa.Text(), nullable=False),
-        sa.Column("trip_id", sa.Text(), nullable=False),
+        sa.Column("trip_id", sa.Text(collation="C"), nullable=False),
         sa.Column("start_epoch", sa.BigInteger(), nullable=False),
         sa.Column(
             "source",
@@ -75,7 +75,7 @@ def upgrade() -> None:
     op.create_table(
         "scheduled_trips",
         sa.Column("city_id", sa.Text(), nullable=False),
-        sa.Column("trip_id", sa.Text(), nullable=False),
+        sa.Column("trip_id", sa.Text(collation="C"), nullable=False),
         sa.Column("pattern_index", sa.Integer(), nullable=False),
         sa.Column("service_id", sa.Text(), nullable=False),
         sa.Column("start_times_s", postgresql.ARRAY(sa.Integer()), nullable=False),
