@@ -1,9 +1,11 @@
 """`python -m dev`: prepares the dev database and serves the application with fakes."""
 
 import asyncio
+import logging
 from typing import Annotated
 
 import asyncpg
+import structlog
 import typer
 import uvicorn
 
@@ -38,6 +40,7 @@ def run_dev_server(
     port: int = 8000,
     should_reset: Annotated[bool, typer.Option("--reset", help="Drop the database first.")] = False,
 ) -> None:
+    structlog.configure(wrapper_class=structlog.make_filtering_bound_logger(logging.INFO))
     database_url = get_database_url()
     server_url = f"http://{'127.0.0.1' if host == ALL_INTERFACES else host}:{port}"
     asyncio.run(prepare_database(database_url, server_url=server_url, should_reset=should_reset))
