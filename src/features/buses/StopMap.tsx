@@ -11,7 +11,7 @@ import {
   createStopMarker,
   shortenRouteName,
 } from './mapOverlays';
-import { joinDetails, useBusText } from './useBusText';
+import { useBusText } from './useBusText';
 
 interface StopMapProps {
   stop: Stop;
@@ -44,7 +44,7 @@ export const StopMap = memo(function StopMap({
   ];
   if (busPosition) {
     const label = t('buses.map.busWithEta', { route: routeName, eta: etaText });
-    const text = joinDetails(shortenRouteName(routeName), etaText);
+    const text = t('buses.map.pill', { route: shortenRouteName(routeName), eta: etaText });
     markers.push(createBusMarker(busPosition, text, label));
   }
 

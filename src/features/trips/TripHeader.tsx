@@ -41,7 +41,7 @@ function OpenTripHeader({ trip }: { trip: OwnTrip }): ReactElement {
   const { t } = useTranslation();
   const { checkIn, watchers } = trip;
   const { bus, destination, formatCityTime } = useTripText(checkIn);
-  const { subtitle: sharingText, stats: sharingStats } = useSharingStatus();
+  const { subtitle: sharingText, lastSentStat } = useSharingStatus();
   const promptMessage = usePromptMessage(trip);
   const [isConfirmingEnd, setIsConfirmingEnd] = useState(false);
 
@@ -51,11 +51,10 @@ function OpenTripHeader({ trip }: { trip: OwnTrip }): ReactElement {
   const subtitle = isActive ? sharingText : promptMessage;
   useAnnouncement(hasWatchers ? subtitle : t('trips.noWatchers'));
 
-  const [, lastSentStat] = sharingStats;
   const stats = [
     { label: t('trips.expected'), value: formatCityTime(checkIn.expectedArrivalAt) },
     { label: t('trips.header.deadline'), value: formatCityTime(checkIn.deadlineAt) },
-    ...(hasWatchers && lastSentStat ? [lastSentStat] : []),
+    ...(hasWatchers ? [lastSentStat] : []),
   ];
 
   return (

@@ -26,7 +26,7 @@ export const buses = {
     title: 'Finding your location',
     message: 'This can take longer indoors. You can search for a stop meanwhile.',
   },
-  locationReason: 'It finds the stops near you. Search works without it.',
+  locationReason: 'We need it to show the stops near you.',
   approximateReason: 'These may not be the nearest stops.',
   noStopsNearby: { title: 'No stops within 2 km', message: 'Search for a stop by name.' },
   noTimetable: {
@@ -51,6 +51,7 @@ export const buses = {
     recenter: 'Recenter the map',
     stopLabel: 'Map of {{stop}} and its nearest bus',
     bus: 'Bus {{route}}',
+    pill: '{{route}} · {{eta}}',
     busWithEta: 'Bus {{route}}, {{eta}}',
   },
   stop: {

@@ -1,7 +1,7 @@
 export const home = {
   mapLabel: 'Map of the stops around you',
   yourPosition: 'You are here',
-  walk: '{{count}} min walk',
+  walk: '{{count}}\u00A0min\u00A0walk',
   findStop: 'Find your stop',
   searchByName: 'Search by name',
 } as const;

@@ -30,7 +30,7 @@ export const buses: Translation<typeof english> = {
     title: 'آپ کی لوکیشن ڈھونڈی جا رہی ہے',
     message: 'عمارت کے اندر زیادہ وقت لگ سکتا ہے۔ تب تک آپ اسٹاپ تلاش کر سکتی ہیں۔',
   },
-  locationReason: 'اس سے قریب کے اسٹاپ ملتے ہیں۔ تلاش اس کے بغیر بھی چلتی ہے۔',
+  locationReason: 'قریب کے اسٹاپ دکھانے کے لیے یہ ضروری ہے۔',
   approximateReason: 'ہو سکتا ہے یہ سب سے قریب کے اسٹاپ نہ ہوں۔',
   noStopsNearby: { title: '2 کلومیٹر کے اندر کوئی اسٹاپ نہیں', message: 'نام سے اسٹاپ تلاش کریں۔' },
   noTimetable: {
@@ -55,6 +55,7 @@ export const buses: Translation<typeof english> = {
     recenter: 'نقشہ واپس درمیان میں لائیں',
     stopLabel: '{{stop}} اور سب سے قریب بس کا نقشہ',
     bus: 'بس {{route}}',
+    pill: '{{route}} · {{eta}}',
     busWithEta: 'بس {{route}}، {{eta}}',
   },
   stop: {

@@ -4,7 +4,7 @@ import type { Translation } from '@/i18n/translation';
 export const home: Translation<typeof english> = {
   mapLabel: 'آپ کے آس پاس کے اسٹاپس کا نقشہ',
   yourPosition: 'آپ یہاں ہیں',
-  walk: '{{count}} منٹ پیدل',
+  walk: '{{count}}\u00A0منٹ\u00A0پیدل',
   findStop: 'اپنا اسٹاپ ڈھونڈیں',
   searchByName: 'نام سے تلاش کریں',
 };

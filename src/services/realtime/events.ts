@@ -1,6 +1,7 @@
 import { queryKeys } from '@/lib/queryKeys';
 import { presentIncomingAlert } from '@/services/alerts/incomingAlerts';
 import type { Alert, IncomingAlert, LocationPoint } from '@/services/api/types';
+import { storeCheckInOutcome, type CheckInEvent } from '@/services/cache/endedCheckIns';
 import { refreshQueries } from '@/services/cache/queryClient';
 import { LIVE_QUERY_KEYS } from '@/services/cache/sync';
 import { dropIncomingShare, storeIncomingAlert, storePoint } from '@/services/cache/updates';
@@ -18,7 +19,7 @@ export interface ServerEvents {
   'alert:update': Alert;
   'alert:resolved': { alertId: string };
   'contacts:changed': object;
-  'check-in:update': { checkInId: string };
+  'check-in:update': CheckInEvent;
   'session:revoked': object;
 }
 
@@ -45,13 +46,15 @@ const handlers: Handlers = {
   'alert:update': storeOwnAlert,
   'alert:resolved': ({ queryClient }) => refreshQueries(queryClient, queryKeys.incomingAlerts),
   'contacts:changed': ({ queryClient }) => refreshQueries(queryClient, ...LIVE_QUERY_KEYS),
-  'check-in:update': ({ queryClient }) =>
+  'check-in:update': ({ queryClient, clock }, event) => {
+    storeCheckInOutcome(queryClient, event, clock.getServerNow());
     refreshQueries(
       queryClient,
       queryKeys.openCheckIns,
       queryKeys.outgoingShares,
       queryKeys.incomingShares,
-    ),
+    );
+  },
   'session:revoked': ({ store }) => store.dispatch(sessionExpired()),
 };
 
