@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import exists, func, select
+from sqlalchemy import bindparam, exists, func, select
 
 from gulrah.alerts.models import Alert, AlertDelivery, AlertRequest
 from gulrah.alerts.schemas import (
@@ -23,11 +23,13 @@ from gulrah.transit.stops import find_nearest_stop
 from gulrah.unit_of_work import UnitOfWork
 from gulrah.users.models import User
 
+SELECT_OPEN_ALERT = select(Alert).where(
+    Alert.user_id == bindparam("user_id"), Alert.resolved_at.is_(None)
+)
+
 
 async def find_open_alert(uow: UnitOfWork, *, user_id: UUID) -> Alert | None:
-    return await uow.session.scalar(
-        select(Alert).where(Alert.user_id == user_id, Alert.resolved_at.is_(None))
-    )
+    return await uow.session.scalar(SELECT_OPEN_ALERT, {"user_id": user_id})
 
 
 async def require_no_open_alert(uow: UnitOfWork, *, user_id: UUID) -> None:

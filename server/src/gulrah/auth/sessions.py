@@ -5,7 +5,7 @@ from datetime import timedelta
 from uuid import UUID
 
 import jwt
-from sqlalchemy import ARRAY, Uuid, any_, delete, literal, select, update
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, delete, literal, select, update
 
 from gulrah.auth.models import AuthSession
 from gulrah.errors import ApiError, ErrorCode
@@ -17,6 +17,16 @@ from gulrah.users.models import PushPlatform, User
 SESSION_IDLE_TIMEOUT = timedelta(days=90)
 LAST_USED_RESOLUTION = timedelta(hours=1)
 TOKEN_ALGORITHM = "HS256"
+
+# Statements that every point runs are built once: building costs about as much as executing.
+SELECT_SESSION_USER = (
+    select(User, AuthSession.last_used_at)
+    .join(AuthSession)
+    .where(AuthSession.id == bindparam("session_id"))
+)
+SELECT_SESSION_IDS = select(AuthSession.user_id, AuthSession.id).where(
+    AuthSession.user_id == any_(bindparam("user_ids", type_=ARRAY(Uuid)))
+)
 
 
 def get_signing_key(settings: Settings) -> jwt.Key:
@@ -55,9 +65,7 @@ async def revoke_session(uow: UnitOfWork, *, user_id: UUID) -> None:
 
 
 async def authenticate_session(uow: UnitOfWork, *, session_id: UUID) -> User:
-    result = await uow.session.execute(
-        select(User, AuthSession.last_used_at).join(AuthSession).where(AuthSession.id == session_id)
-    )
+    result = await uow.session.execute(SELECT_SESSION_USER, {"session_id": session_id})
     row = result.one_or_none()
     if row is None or row.last_used_at <= uow.now - SESSION_IDLE_TIMEOUT:
         raise ApiError(ErrorCode.UNAUTHORIZED, "the session is revoked or expired")
@@ -83,9 +91,7 @@ async def get_session_ids(uow: UnitOfWork, *, user_ids: Collection[UUID]) -> dic
     """Return the session id of each signed-in user in `user_ids`."""
     if not user_ids:
         return {}
-    rows = await uow.session.execute(
-        select(AuthSession.user_id, AuthSession.id).where(AuthSession.user_id.in_(user_ids))
-    )
+    rows = await uow.session.execute(SELECT_SESSION_IDS, {"user_ids": list(user_ids)})
     return dict(rows.all())
 
 

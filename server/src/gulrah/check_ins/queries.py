@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from gulrah.check_ins.models import CheckInStatus, TripCheckIn
 from gulrah.check_ins.schemas import CheckInRead, CheckInTrip, WatchedCheckIn
@@ -10,11 +10,13 @@ from gulrah.sharing.models import ShareSession
 from gulrah.sharing.queries import get_visible_points, is_active_share, list_trip_shares
 from gulrah.unit_of_work import UnitOfWork
 
+SELECT_OPEN_CHECK_IN = select(TripCheckIn).where(
+    TripCheckIn.user_id == bindparam("user_id"), TripCheckIn.ended_at.is_(None)
+)
+
 
 async def find_open_check_in(uow: UnitOfWork, *, user_id: UUID) -> TripCheckIn | None:
-    return await uow.session.scalar(
-        select(TripCheckIn).where(TripCheckIn.user_id == user_id, TripCheckIn.ended_at.is_(None))
-    )
+    return await uow.session.scalar(SELECT_OPEN_CHECK_IN, {"user_id": user_id})
 
 
 async def build_check_in_read(uow: UnitOfWork, *, check_in: TripCheckIn) -> CheckInRead:

@@ -1,9 +1,10 @@
 """Reads of share sessions and points. Expiry and access start are enforced here."""
 
 from collections.abc import Sequence
+from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, or_, select
+from sqlalchemy import BindParameter, ColumnElement, bindparam, func, or_, select
 
 from gulrah.sharing.models import LocationPoint, ShareSession
 from gulrah.sharing.schemas import (
@@ -22,16 +23,25 @@ MERGED_SHARE_COLUMNS = (
 )
 
 
+def is_active_share_at(time: datetime | BindParameter[datetime]) -> ColumnElement[bool]:
+    return or_(ShareSession.expires_at.is_(None), ShareSession.expires_at > time)
+
+
 def is_active_share(uow: UnitOfWork) -> ColumnElement[bool]:
-    return or_(ShareSession.expires_at.is_(None), ShareSession.expires_at > uow.now)
+    return is_active_share_at(uow.now)
+
+
+SELECT_OUTGOING_SHARES = (
+    select(ShareSession.viewer_id, *MERGED_SHARE_COLUMNS)
+    .where(ShareSession.sharer_id == bindparam("sharer_id"), is_active_share_at(bindparam("now")))
+    .group_by(ShareSession.viewer_id)
+    .order_by("started_at", ShareSession.viewer_id)
+)
 
 
 async def list_outgoing_shares(uow: UnitOfWork, *, sharer_id: UUID) -> list[OutgoingShare]:
     rows = await uow.session.execute(
-        select(ShareSession.viewer_id, *MERGED_SHARE_COLUMNS)
-        .where(ShareSession.sharer_id == sharer_id, is_active_share(uow))
-        .group_by(ShareSession.viewer_id)
-        .order_by("started_at", ShareSession.viewer_id)
+        SELECT_OUTGOING_SHARES, {"sharer_id": sharer_id, "now": uow.now}
     )
     return [OutgoingShare.model_validate(row) for row in rows]
 

@@ -14,6 +14,18 @@ from gulrah.sharing.queries import is_active_share
 from gulrah.sharing.schemas import COORDINATE_RETENTION, LocationPointRead, ShareEvent
 from gulrah.unit_of_work import UnitOfWork
 
+INSERT_POINT = insert(LocationPoint)
+UPSERT_POINT = (
+    INSERT_POINT.on_conflict_do_update(
+        index_elements=[LocationPoint.user_id],
+        set_={name: value for name, value in INSERT_POINT.excluded.items() if name != "user_id"},
+        where=LocationPoint.recorded_at <= INSERT_POINT.excluded.recorded_at,
+    )
+    .returning(LocationPoint.user_id)
+    # By default, parameters would make this a bulk insert, which is rebuilt on every call.
+    .execution_options(dml_strategy="raw")
+)
+
 
 async def start_shares(
     uow: UnitOfWork,
@@ -107,17 +119,8 @@ async def store_point(
     uow: UnitOfWork, *, user_id: UUID, point: LocationPointRead, battery_level: float | None
 ) -> bool:
     """Store `point` unless the stored one is newer, and return whether it was stored."""
-    values = point.model_dump(by_alias=False) | {"battery_level": battery_level}
-    stored_user_id = await uow.session.scalar(
-        insert(LocationPoint)
-        .values(user_id=user_id, **values)
-        .on_conflict_do_update(
-            index_elements=[LocationPoint.user_id],
-            set_=values,
-            where=LocationPoint.recorded_at <= point.recorded_at,
-        )
-        .returning(LocationPoint.user_id)
-    )
+    values = point.model_dump(by_alias=False) | {"user_id": user_id, "battery_level": battery_level}
+    stored_user_id = await uow.session.scalar(UPSERT_POINT, values)
     return stored_user_id is not None
 
 

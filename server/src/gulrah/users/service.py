@@ -1,7 +1,7 @@
 from collections.abc import Collection
 from uuid import UUID, uuid4
 
-from sqlalchemy import select
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, select
 from sqlalchemy.dialects.postgresql import insert
 
 from gulrah.cities.models import City
@@ -11,18 +11,20 @@ from gulrah.unit_of_work import UnitOfWork
 from gulrah.users.models import User
 from gulrah.users.schemas import ProfileUpdate
 
+LOCK_USERS = (
+    select(User.id)
+    .where(User.id == any_(bindparam("user_ids", type_=ARRAY(Uuid))))
+    .order_by(User.id)
+    .with_for_update(key_share=True)
+)
+
 
 async def lock_users(uow: UnitOfWork, *, user_ids: Collection[UUID]) -> None:
     """Serialize changes to these users' contacts, shares, alerts and check-ins until commit.
 
     Lock all users of a transaction in one call: the common order prevents deadlocks.
     """
-    await uow.session.execute(
-        select(User.id)
-        .where(User.id.in_(user_ids))
-        .order_by(User.id)
-        .with_for_update(key_share=True)
-    )
+    await uow.session.execute(LOCK_USERS, {"user_ids": list(user_ids)})
 
 
 async def find_user_by_phone(uow: UnitOfWork, *, phone: str) -> User | None:
