@@ -10,8 +10,8 @@ function createViewport(heightM, center = { lat: 24.8649, lng: 67.0649 }) {
   return {
     south: center.lat - halfHeight,
     north: center.lat + halfHeight,
-    west: center.lng - halfHeight,
-    east: center.lng + halfHeight,
+    west: center.lng - halfHeight / 2,
+    east: center.lng + halfHeight / 2,
   };
 }
 
@@ -35,6 +35,12 @@ it.each([
   [5_000_000, 8],
 ])('searches a view of %d m at level %d', (heightM, level) => {
   expect(createViewportSearch(createViewport(heightM)).level).toBe(level);
+});
+
+it('merges cells when more than 11 would fit across', () => {
+  const viewport = { south: 24.86, north: 24.865, west: 67.05, east: 67.07 };
+
+  expect(createViewportSearch(viewport).level).toBe(1);
 });
 
 it.each([2_399, 4_799, 38_000])('covers a view of %d m despite the rounding', (heightM) => {
