@@ -76,7 +76,6 @@ export function GoogleMapView({
             fillColor={fillColor}
             strokeColor={strokeColor ?? 'transparent'}
             strokeWidth={POLYGON_STROKE_WIDTH}
-            zIndex={strokeColor ? 1 : 0}
             tappable={onPress !== undefined}
             onPress={() => onPress?.(id)}
           />
@@ -99,7 +98,8 @@ export function GoogleMapView({
           />
         ))}
         {markers.map((marker) => (
-          <GoogleMarker key={marker.id} marker={marker} onPress={onPress} />
+          // Android reads a marker's zIndex only when it is created, so a new kind is a new marker.
+          <GoogleMarker key={`${marker.kind}:${marker.id}`} marker={marker} onPress={onPress} />
         ))}
       </MapView>
     </View>

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { Platform } from 'react-native';
 import { Marker, type MapMarkerProps } from 'react-native-maps';
 
 import riderImage from '../../../../assets/markers/rider.png';
@@ -49,5 +50,9 @@ export function GoogleMarker({ marker, onPress }: GoogleMarkerProps) {
   };
 
   if ('text' in marker) return <GoogleTextMarker {...markerProps} marker={marker} />;
-  return <Marker {...markerProps} icon={IMAGE_BY_KIND[marker.kind]} tracksViewChanges={false} />;
+
+  const source = IMAGE_BY_KIND[marker.kind];
+  // Android's marker has no `icon` prop. On iOS, `image` is a view that shows only while tracked.
+  const imageProps = Platform.OS === 'ios' ? { icon: source } : { image: source };
+  return <Marker {...markerProps} {...imageProps} tracksViewChanges={false} />;
 }
