@@ -10,7 +10,7 @@ const previewDirectory = `dist/${runName}`;
 
 const exportedPreviewServer = {
   command: [
-    `npx expo export dev/preview --platform web --output-dir ${previewDirectory}`,
+    `npx expo export --platform web --no-minify --output-dir ${previewDirectory} dev/preview`,
     `"${PYTHON_PATH}" -u -m http.server 0 --bind 127.0.0.1 -d dev/preview/${previewDirectory} 2>&1`,
   ].join(' && '),
   // Playwright stores the named group in process.env.E2E_PREVIEW_URL.
