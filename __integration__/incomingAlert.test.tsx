@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { AMNA, createIncomingAlert, createPoint, HIRA } from '../dev/fakes/api/factories';
 import { emitEvent, setConnected } from './support/actions';
@@ -7,6 +8,7 @@ import { renderApp } from './support/renderApp';
 import { START_TIME_MS } from './support/startRuntime';
 import { MINUTE_MS, runAndSettle } from './support/time';
 
+const DEFAULT_WINDOW = Dimensions.get('window');
 const HIRA_ALERT = { id: 'alert-hira', riderId: HIRA.userId, displayName: 'Hira' };
 
 function getHeading(name) {
@@ -20,6 +22,8 @@ function renderIncomingAlerts(...changesByAlert) {
   });
 }
 
+beforeEach(() => Dimensions.set({ window: DEFAULT_WINDOW }));
+
 it('shows where she is, her note and the bus that she planned to take', async () => {
   await renderIncomingAlerts({
     emergencyNote: 'Asthma',
@@ -31,6 +35,18 @@ it('shows where she is, her note and the bus that she planned to take', async ()
   expect(screen.getByText('Asthma')).toBeOnTheScreen();
   expect(screen.getByText('The bus she planned to take')).toBeOnTheScreen();
   expect(screen.getByText('P1 to Tower · bus JB-4021')).toBeOnTheScreen();
+});
+
+it.each([
+  [1, 1],
+  [2, 0],
+])('at font scale %i shows %i maps beside her nearest stop', async (fontScale, mapCount) => {
+  Dimensions.set({ window: { ...DEFAULT_WINDOW, fontScale } });
+
+  await renderIncomingAlerts({});
+
+  expect(screen.queryAllByLabelText('Map of where Amna is')).toHaveLength(mapCount);
+  expect(screen.getByText('40 m from Nursery stop')).toBeOnTheScreen();
 });
 
 it('follows her to a new position and its nearest stop', async () => {
@@ -103,7 +119,7 @@ it('removes her location when access ends', async () => {
   await emitEvent(app, 'contacts:changed');
 
   expect(getHeading('This alert is no longer available')).toBeOnTheScreen();
-  expect(screen.queryByLabelText('Map of where Amna is')).not.toBeOnTheScreen();
+  expect(screen.queryByText('40 m from Nursery stop')).not.toBeOnTheScreen();
 });
 
 it('offers a retry and the dialer when a notified alert does not load', async () => {

@@ -13,6 +13,8 @@ interface AlertHeaderProps extends PropsWithChildren {
   title: string;
   overline?: string;
   subtitle?: string;
+  /** A sentence that she must not miss, set larger and brighter than `subtitle`. */
+  message?: string;
   tone?: 'dark' | 'danger';
   action?: ReactNode;
 }
@@ -22,6 +24,7 @@ export function AlertHeader({
   title,
   overline,
   subtitle,
+  message,
   tone = 'dark',
   action,
   children,
@@ -46,6 +49,7 @@ export function AlertHeader({
         </View>
       }
     >
+      {message !== undefined && <Text color="inverse">{message}</Text>}
       {children}
     </StatusHeader>
   );

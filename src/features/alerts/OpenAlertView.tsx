@@ -89,9 +89,17 @@ export function OpenAlertView({ alert, onResolve }: OpenAlertViewProps): ReactEl
   return (
     <Screen
       hero={
-        <AlertHeader {...summary}>
-          {isSent && <StatStrip stats={listAlertStats(t, alert, nowMs)} />}
-        </AlertHeader>
+        isSent ? (
+          <AlertHeader {...summary}>
+            <StatStrip stats={listAlertStats(t, alert, nowMs)} />
+          </AlertHeader>
+        ) : (
+          <AlertHeader
+            overline={summary.overline}
+            title={summary.title}
+            message={summary.subtitle}
+          />
+        )
       }
       footer={
         <>

@@ -25,6 +25,7 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useDevice } from '@/hooks/useDevice';
 import { useDialer } from '@/hooks/useDialer';
 import { useExternalApps } from '@/hooks/useExternalApps';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useServerNow } from '@/hooks/useServerNow';
 import { formatDistance } from '@/lib/format';
@@ -36,8 +37,10 @@ export function OpenIncomingAlertView({ alert }: { alert: IncomingAlert }): Reac
   const { haptics } = useDevice();
   const { openMaps } = useExternalApps();
   const openDialer = useDialer();
+  const hasLargeText = useHasLargeText();
   const nowMs = useServerNow();
   const { displayName: name, location, emergencyNote, emergencyNumber, plannedBus } = alert;
+  const isStale = location !== null && isPointStale(location, nowMs);
   const title = t('alerts.incoming.title', { name });
 
   useAnnouncement(title);
@@ -54,38 +57,42 @@ export function OpenIncomingAlertView({ alert }: { alert: IncomingAlert }): Reac
     />
   );
   const details = (
-    <RowGroup>
-      {location ? (
-        <Row
-          icon="location-outline"
-          title={formatNearestStop(t, language, alert.nearestStop)}
-          subtitle={t('alerts.incoming.openMaps', {
-            distance: formatDistance(t, location.accuracyM),
-          })}
-          onPress={() => openMaps(location)}
-        />
-      ) : (
-        <Row
-          icon="location-outline"
-          title={t('alerts.active.locationUnavailable')}
-          subtitle={t('alerts.incoming.noLocationMessage')}
-        />
-      )}
-      {emergencyNote ? (
-        <Row
-          icon="document-text-outline"
-          title={t('alerts.incoming.note')}
-          subtitle={emergencyNote}
-        />
-      ) : null}
-      {plannedBus && (
-        <Row
-          icon="bus-outline"
-          title={t('alerts.incoming.plannedBus')}
-          subtitle={formatPlannedBus(t, plannedBus)}
-        />
-      )}
-    </RowGroup>
+    <>
+      <OtherAlertNotices alertId={alert.id} />
+      <RowGroup>
+        {location ? (
+          <Row
+            icon="location-outline"
+            title={formatNearestStop(t, language, alert.nearestStop)}
+            subtitle={t('alerts.incoming.openMaps', {
+              distance: formatDistance(t, location.accuracyM),
+            })}
+            onPress={() => openMaps(location)}
+          />
+        ) : (
+          <Row
+            icon="location-outline"
+            title={t('alerts.active.locationUnavailable')}
+            subtitle={t('alerts.incoming.noLocationMessage')}
+          />
+        )}
+        {emergencyNote ? (
+          <Row
+            icon="document-text-outline"
+            title={t('alerts.incoming.note')}
+            subtitle={emergencyNote}
+          />
+        ) : null}
+        {plannedBus && (
+          <Row
+            icon="bus-outline"
+            title={t('alerts.incoming.plannedBus')}
+            subtitle={formatPlannedBus(t, plannedBus)}
+          />
+        )}
+      </RowGroup>
+      {isStale && <StalePointNotice />}
+    </>
   );
   const actions = (
     <>
@@ -102,24 +109,19 @@ export function OpenIncomingAlertView({ alert }: { alert: IncomingAlert }): Reac
     </>
   );
 
-  if (!location) {
+  // Large text leaves no room for a map between a pinned header and pinned buttons.
+  if (!location || hasLargeText) {
     return (
       <Screen hero={header} footer={actions}>
         <ConnectionChip />
-        <OtherAlertNotices alertId={alert.id} />
         {details}
       </Screen>
     );
   }
-  const isStale = isPointStale(location, nowMs);
   return (
     <Screen isScrollable={false} header={header}>
       <ContactPointMap name={name} point={location} isStale={isStale} isAlert />
-      <MapPanel footer={actions}>
-        <OtherAlertNotices alertId={alert.id} />
-        {isStale && <StalePointNotice />}
-        {details}
-      </MapPanel>
+      <MapPanel footer={actions}>{details}</MapPanel>
     </Screen>
   );
 }

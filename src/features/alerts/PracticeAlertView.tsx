@@ -37,7 +37,7 @@ export function PracticeAlertView(): ReactElement {
         <AlertHeader
           overline={t('alerts.practice.label')}
           title={t('alerts.practice.activeTitle')}
-          subtitle={t('alerts.practice.activeHint')}
+          message={t('alerts.practice.activeHint')}
           action={<HeaderAlertButton label={t('alerts.practice.realAlert')} />}
         />
       }

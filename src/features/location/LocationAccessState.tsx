@@ -7,8 +7,8 @@ import { useLocationAccess } from '@/features/location/useLocationAccess';
 interface LocationAccessStateProps {
   /** One sentence on what the screen needs her location for. It precedes the instruction. */
   reason?: string;
-  /** `full` and `compact` replace content; `notice` goes beside content that still works. */
-  layout?: 'full' | 'compact' | 'notice';
+  /** `compact` replaces content; `notice` goes beside content that still works. */
+  layout?: 'compact' | 'notice';
 }
 
 /** Explains a location permission problem and offers its fix. Renders nothing without one. */
@@ -33,7 +33,7 @@ export function LocationAccessState({
       title={title}
       message={message}
       action={action}
-      isCompact={layout === 'compact'}
+      isCompact
     />
   );
 }

@@ -9,7 +9,7 @@ import { formatInitial } from '@/lib/format';
 import type { LocationPoint } from '@/services/api/types';
 import { colors, foregroundColors } from '@/theme/colors';
 
-const MIN_SPAN_M = 250;
+const MIN_SPAN_M = 200;
 /** The visible span in accuracy radii, which leaves a margin around the circle. */
 const SPAN_PER_RADIUS = 3;
 

@@ -24,7 +24,7 @@ export const alerts: Translation<typeof english> = {
     cancelled: 'الرٹ منسوخ ہو گیا۔ کچھ نہیں بھیجا گیا۔',
   },
   active: {
-    raisedAt: 'الرٹ {{time}} پر دبایا',
+    raisedAt: 'الرٹ کا وقت {{time}}',
     sentAt: 'الرٹ {{time}} پر گیا',
     notSent: 'ابھی نہیں گیا',
     notSentReason: {

@@ -101,7 +101,7 @@ export const sharing: Translation<typeof english> = {
     accuracy: '{{distance}} کے اندر',
     accuracyUntil: '{{distance}} کے اندر · شیئرنگ {{time}} تک',
     call: '{{name}} کو کال',
-    callHer: 'انہیں کال کریں',
+    callHer: 'انہیں کال',
     openMaps: 'نقشے میں کھولیں',
     mapsFailed: 'اس فون میں نقشے کی کوئی ایپ نہیں۔',
   },
