@@ -11,7 +11,6 @@ export const queryKeys = {
   openAlerts: ['incomingAlerts', 'open'],
   incomingAlert: (alertId: string) => ['incomingAlerts', 'detail', alertId] as const,
   openCheckIns: ['openCheckIns'],
-  endedCheckIns: ['endedCheckIns'],
   stops: (cityId: string) => ['stops', cityId] as const,
   routes: (cityId: string) => ['routes', cityId] as const,
   schedule: (cityId: string, ...parts: KeyPart[]) => ['schedule', cityId, ...parts] as const,

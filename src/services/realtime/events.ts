@@ -1,7 +1,6 @@
 import { queryKeys } from '@/lib/queryKeys';
 import { presentIncomingAlert } from '@/services/alerts/incomingAlerts';
 import type { Alert, IncomingAlert, LocationPoint } from '@/services/api/types';
-import { storeCheckInOutcome, type CheckInEvent } from '@/services/cache/endedCheckIns';
 import { refreshQueries } from '@/services/cache/queryClient';
 import { LIVE_QUERY_KEYS } from '@/services/cache/sync';
 import { dropIncomingShare, storeIncomingAlert, storePoint } from '@/services/cache/updates';
@@ -19,7 +18,7 @@ export interface ServerEvents {
   'alert:update': Alert;
   'alert:resolved': { alertId: string };
   'contacts:changed': object;
-  'check-in:update': CheckInEvent;
+  'check-in:update': { checkInId: string };
   'session:revoked': object;
 }
 
@@ -46,15 +45,13 @@ const handlers: Handlers = {
   'alert:update': storeOwnAlert,
   'alert:resolved': ({ queryClient }) => refreshQueries(queryClient, queryKeys.incomingAlerts),
   'contacts:changed': ({ queryClient }) => refreshQueries(queryClient, ...LIVE_QUERY_KEYS),
-  'check-in:update': ({ queryClient, clock }, event) => {
-    storeCheckInOutcome(queryClient, event, clock.getServerNow());
+  'check-in:update': ({ queryClient }) =>
     refreshQueries(
       queryClient,
       queryKeys.openCheckIns,
       queryKeys.outgoingShares,
       queryKeys.incomingShares,
-    );
-  },
+    ),
   'session:revoked': ({ store }) => store.dispatch(sessionExpired()),
 };
 
