@@ -6,6 +6,7 @@ from importlib.metadata import version
 
 import socketio
 from fastapi import APIRouter, FastAPI
+from starlette.middleware.errors import ServerErrorMiddleware
 
 from gulrah.alerts.messages import COMPOSERS as ALERT_COMPOSERS
 from gulrah.alerts.page import router as alert_page_router
@@ -20,7 +21,7 @@ from gulrah.contacts.messages import COMPOSERS as CONTACT_COMPOSERS
 from gulrah.contacts.router import router as contacts_router
 from gulrah.context import AppContext
 from gulrah.database import Database
-from gulrah.error_handlers import add_error_handlers
+from gulrah.error_handlers import add_error_handlers, handle_unexpected_error
 from gulrah.errors import ErrorBody
 from gulrah.feeds.jobs import JOBS as FEED_JOBS
 from gulrah.jobs import Job, run_scheduler
@@ -99,6 +100,8 @@ def create_app(
     )
     app.state.context = context
     app.state.dispatcher = Dispatcher(context, COMPOSERS)
+    # FastAPI's own instance is the outermost, so its 500 would lack the server time.
+    app.add_middleware(ServerErrorMiddleware, handler=handle_unexpected_error)
     app.add_middleware(BodyLimitMiddleware)
     if settings.requests_per_minute:
         app.add_middleware(RateLimitMiddleware, context=context)

@@ -22,6 +22,12 @@ def build_error_response(error: ApiError) -> Response:
     return JSONResponse(error.body.model_dump(exclude_none=True), error.status_code, headers)
 
 
+async def handle_unexpected_error(_request: Request, _error: Exception) -> Response:
+    """Starlette raises the error again after this response, and the server logs it."""
+    body = ErrorBody(code=ErrorCode.SERVICE_UNAVAILABLE, message="the request failed")
+    return JSONResponse(body.model_dump(exclude_none=True), 500)
+
+
 def add_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(ApiError)
     async def handle_api_error(_request: Request, error: ApiError) -> Response:
@@ -52,9 +58,3 @@ def add_error_handlers(app: FastAPI) -> None:
         if not (error.connection_invalidated or sqlstate.startswith(OUTAGE_SQLSTATE_CLASSES)):
             raise error
         return await handle_connect_error(request, error)
-
-    # Starlette raises the error again after this response, and the server logs it.
-    @app.exception_handler(Exception)
-    async def handle_unexpected_error(_request: Request, _error: Exception) -> Response:
-        body = ErrorBody(code=ErrorCode.SERVICE_UNAVAILABLE, message="the request failed")
-        return JSONResponse(body.model_dump(exclude_none=True), 500)

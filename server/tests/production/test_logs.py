@@ -7,6 +7,7 @@ import pytest
 import structlog
 from sqlalchemy.exc import IntegrityError
 
+from gulrah.middleware import SERVER_TIME_HEADER
 from gulrah.production.logs import configure_logging
 from gulrah.production.request_log import RequestLogMiddleware
 
@@ -53,12 +54,13 @@ async def test_log_has_the_route_template_and_not_the_path(log, client, path, ex
     assert "secret" not in log.getvalue()
 
 
-async def test_unhandled_error_answers_with_an_error_body_and_a_request_id(log, env, client):
+async def test_unhandled_error_answers_with_an_error_body_and_the_usual_headers(log, env, client):
     env.app.add_api_route("/failing", lambda: 1 / 0)
 
     response = await client.get("/failing")
 
     assert (response.status_code, response.json()["code"]) == (500, "service_unavailable")
+    assert SERVER_TIME_HEADER in response.headers
     assert log.list_entries()[0]["request_id"] == response.headers["X-Request-Id"]
 
 

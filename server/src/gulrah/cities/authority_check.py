@@ -4,9 +4,9 @@ from datetime import datetime
 from uuid import uuid4
 
 from gulrah.cities.models import City
-from gulrah.notifications.authority import CityAuthorityChannel
+from gulrah.notifications.authority import CityAuthorityChannel, post_authority_webhook
 from gulrah.notifications.senders import AuthorityMessage, AuthorityRecord
-from gulrah.notifications.webhooks import create_webhook_client, post_webhook
+from gulrah.notifications.webhooks import create_webhook_client
 from gulrah.production.settings import MailSettings
 from gulrah.settings import load_settings
 
@@ -33,14 +33,9 @@ def build_test_record(city: City, now: datetime) -> AuthorityRecord:
 
 async def send_test_record(city: City, record: AuthorityRecord) -> bool:
     """Only an authority that takes mail needs the SMTP settings."""
+    message = AuthorityMessage(city, record)
     async with create_webhook_client() as client:
         if city.authority_url.startswith("mailto:"):
             channel = CityAuthorityChannel(client, load_settings(MailSettings).create_mailer())
-            return await channel.forward(AuthorityMessage(city, record))
-        return await post_webhook(
-            client,
-            url=city.authority_url,
-            secret=city.authority_secret,
-            webhook_id=record.id,
-            body=record,
-        )
+            return await channel.forward(message)
+        return await post_authority_webhook(client, message)

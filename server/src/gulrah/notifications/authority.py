@@ -24,10 +24,15 @@ class CityAuthorityChannel:
                 text=build_authority_text(record, city.timezone),
                 mail_id=str(record.id),
             )
-        return await post_webhook(
-            self.client,
-            url=city.authority_url,
-            secret=city.authority_secret,
-            webhook_id=record.id,
-            body=record,
-        )
+        return await post_authority_webhook(self.client, alert)
+
+
+async def post_authority_webhook(client: httpx.AsyncClient, alert: AuthorityMessage) -> bool:
+    city, record = alert.city, alert.record
+    return await post_webhook(
+        client,
+        url=city.authority_url,
+        secret=city.authority_secret,
+        webhook_id=record.id,
+        body=record,
+    )
