@@ -91,14 +91,30 @@ async def test_new_id_after_a_minute_notifies_again(env, rider):
     assert [str(record.alert_id) for record in env.authority.sent] == [alert["id"]] * 2
 
 
-async def test_raising_again_reaches_a_contact_added_since(env, rider):
+async def test_contact_who_accepts_during_an_alert_is_alerted(env, rider):
     await rider.raise_alert()
+
     new_contact = await env.create_contact(rider)
-    env.clock.advance(minutes=1)
+    await env.dispatch()
 
+    assert len(env.list_pushes(new_contact, "alert")) == 1
+
+
+async def test_contact_whom_she_accepts_after_raising_is_alerted(rider, stranger):
     await rider.raise_alert()
 
-    assert len(await new_contact.list_incoming_alerts()) == 1
+    await stranger.link_contact(rider)
+
+    assert len(await stranger.list_incoming_alerts()) == 1
+
+
+async def test_retry_withdraws_the_alert_from_a_contact_blocked_since(rider, contact):
+    link = await rider.find_contact(contact)
+    alert = await rider.raise_alert()
+
+    await rider.raise_alert(id=alert["id"], excludedContactIds=[link["id"]])
+
+    assert await contact.list_incoming_alerts() == []
 
 
 async def test_contact_whose_block_is_still_queued_is_not_alerted(rider, contact):

@@ -147,3 +147,12 @@ async def test_gateway_failure_does_not_delay_the_next_request(env):
     env.sms.is_failing = False
 
     assert (await post_code_request(env)).status_code == 200
+
+
+async def test_code_that_the_gateway_refused_is_not_valid(env):
+    env.sms.is_failing = True
+    await post_code_request(env)
+
+    response = await post_code(env, env.sms.attempted[0].text[:6])
+
+    assert response.json()["code"] == "code_invalid"

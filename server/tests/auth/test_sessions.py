@@ -94,3 +94,11 @@ async def test_push_token_of_a_shared_phone_leaves_its_previous_user(env, rider,
     await env.dispatch()
 
     assert env.list_pushes(contact, "alert") == []
+
+
+async def test_new_sign_in_ends_the_previous_phones_sharing(env, rider, contact):
+    await rider.start_share(contact, expires_in_s=None)
+
+    await sign_in(env, rider.phone)
+
+    assert await contact.get_json("/shares/incoming") == []

@@ -142,3 +142,29 @@ async def test_unsent_message_skips_a_watcher_she_stopped(env, rider, contact, c
     await run_jobs_at(env, "12:51")
 
     assert env.list_pushes(contact, "check_in_overdue") == env.list_texts(contact) == []
+
+
+async def test_not_arrived_is_texted_even_after_an_accepted_push(env, contact, check_in):
+    await run_jobs_at(env, "12:45", "12:50", "12:51", "12:52")
+
+    assert len(env.list_texts(contact)) == 1
+
+
+async def test_deadline_waits_while_her_alert_is_open(env, rider, contact, check_in):
+    await rider.raise_alert()
+
+    await run_jobs_at(env, "12:45", "12:50")
+
+    assert env.list_pushes(rider, "check_in_prompt") == []
+    assert env.list_pushes(contact, "check_in_overdue") == []
+
+
+async def test_she_is_asked_anew_after_her_alert(env, rider, check_in):
+    await run_jobs_at(env, "12:45")
+    alert = await rider.raise_alert()
+    await run_jobs_at(env, "12:50")
+
+    await rider.resolve_alert(alert["id"])
+    await run_jobs_at(env, "12:55")
+
+    assert (await get_own_check_in(rider))["status"] == "prompted"

@@ -143,3 +143,46 @@ async def test_alert_names_the_bus_she_planned_to_take(env, rider, contact, chec
     [push] = env.list_pushes(contact, "alert")
     assert push.body.endswith("She planned to take bus P1 to Terminal, vehicle PB-17.")
     assert env.authority.sent[0].planned_bus.vehicle_label == "PB-17"
+
+
+async def test_watcher_sees_the_outcome_for_thirty_minutes(env, rider, contact, check_in):
+    await rider.post_json(f"/check-ins/{check_in['id']}/arrive")
+
+    assert [trip["status"] for trip in await list_watched_check_ins(contact)] == ["arrived"]
+    env.clock.advance(minutes=30)
+    assert await list_watched_check_ins(contact) == []
+
+
+async def test_contact_who_was_not_watching_sees_no_outcome(env, rider, check_in):
+    other_contact = await env.create_contact(rider)
+
+    await rider.post_json(f"/check-ins/{check_in['id']}/arrive")
+
+    assert await list_watched_check_ins(other_contact) == []
+
+
+async def test_blocked_watcher_sees_no_outcome(rider, contact, check_in):
+    await rider.post_json(f"/check-ins/{check_in['id']}/arrive")
+
+    await rider.block_contact(contact)
+
+    assert await list_watched_check_ins(contact) == []
+
+
+async def test_watcher_is_not_told_of_an_arrival_during_an_alert(env, rider, contact, check_in):
+    await rider.raise_alert()
+
+    await rider.post_json(f"/check-ins/{check_in['id']}/arrive")
+    await env.dispatch()
+
+    assert env.list_pushes(contact, "check_in_ended") == []
+    assert await list_watched_check_ins(contact) == []
+
+
+async def test_alert_cancels_an_unsent_arrival_message(env, rider, contact, check_in):
+    await rider.post_json(f"/check-ins/{check_in['id']}/arrive")
+
+    await rider.raise_alert()
+    await env.dispatch()
+
+    assert env.list_pushes(contact, "check_in_ended") == []

@@ -158,3 +158,15 @@ async def test_stranger_cannot_act_on_a_link(rider, contact, stranger, action):
     link = await rider.find_contact(contact)
 
     assert (await stranger.post(f"/contacts/{link['id']}/{action}")).status_code == 404
+
+
+@pytest.mark.parametrize("is_registered", [True, False])
+async def test_cancelling_emits_the_same_event_for_any_number(
+    rider, stranger, connect_socket, is_registered
+):
+    request = await rider.request_contact(stranger.phone if is_registered else UNKNOWN_PHONE)
+    socket = await connect_socket(rider)
+
+    await rider.delete(f"/contacts/{request['id']}")
+
+    assert await socket.list_events("contacts:changed") == [{}]

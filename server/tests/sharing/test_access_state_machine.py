@@ -41,6 +41,7 @@ class LocationAccessMachine(RuleBasedStateMachine):
         self.share_expiries = {}  # By (sharer, viewer).
         self.alert_recipients = {}  # By the rider with an open alert.
         self.alert_ids = {}
+        self.latest_latitudes = {}  # An alert shows its latest point to a new recipient too.
         self.recipients_by_latitude = {}
 
     async def start_server(self, database_url):
@@ -73,7 +74,7 @@ class LocationAccessMachine(RuleBasedStateMachine):
         return self.run(rider.request(method, f"/contacts/{contact['id']}{action}")).is_success
 
     def create_point(self, sharer):
-        latitude = next(self.latitudes)
+        latitude = self.latest_latitudes[sharer] = next(self.latitudes)
         viewers = {viewer for viewer in RIDER_INDEXES if self.has_access(sharer, viewer)}
         self.recipients_by_latitude[latitude] = (sharer, viewers)
         return build_point(lat=latitude)
@@ -101,6 +102,10 @@ class LocationAccessMachine(RuleBasedStateMachine):
         if pair[::-1] in self.requests and pair not in self.blocks:
             self.requests -= {pair, pair[::-1]}
             self.links |= {pair, pair[::-1]}
+            for rider, contact in (pair, pair[::-1]):
+                if rider in self.alert_recipients:
+                    self.alert_recipients[rider].add(contact)
+                    self.recipients_by_latitude[self.latest_latitudes[rider]][1].add(contact)
 
     @rule(pair=ANY_PAIR)
     def remove_contact(self, pair):

@@ -7,7 +7,12 @@ from uuid import UUID
 from sqlalchemy import delete
 
 from gulrah.alerts.models import Alert, AlertDelivery
-from gulrah.alerts.queries import build_alert_read, build_incoming_alert, list_deliveries
+from gulrah.alerts.queries import (
+    build_alert_read,
+    build_incoming_alert,
+    find_open_alert,
+    list_deliveries,
+)
 from gulrah.alerts.schemas import AlertResolvedEvent, DeliveryState
 from gulrah.contacts.queries import get_accepted_link_ids
 from gulrah.errors import NotFoundError
@@ -28,17 +33,12 @@ async def notify_recipients(
     uow: UnitOfWork, *, alert: Alert, excluded_link_ids: Collection[UUID]
 ) -> None:
     """Alert her accepted contacts and the authority, anew if they were alerted before."""
-    # This includes an unsent "she is safe" from her previous alert, which is no longer true.
+    # This includes an unsent "she is safe" or "she has arrived", which is no longer true.
     await cancel_notifications(
-        uow, Notification.rider_id == alert.user_id, Notification.alert_delivery_id.is_not(None)
+        uow,
+        Notification.rider_id == alert.user_id,
+        Notification.kind != NotificationKind.CONTACT_REQUEST,
     )
-    if excluded_link_ids:
-        await uow.session.execute(
-            delete(AlertDelivery).where(
-                AlertDelivery.alert_id == alert.id,
-                AlertDelivery.contact_link_id.in_(excluded_link_ids),
-            )
-        )
     deliveries = list(await list_deliveries(uow, alert_id=alert.id))
     skipped_link_ids = {*excluded_link_ids, *(delivery.contact_link_id for delivery in deliveries)}
     link_ids = await get_accepted_link_ids(uow, user_id=alert.user_id)
@@ -55,6 +55,29 @@ async def notify_recipients(
     incoming_alert = await build_incoming_alert(uow, delivery=deliveries[0])
     contact_ids = [delivery.contact_user_id for delivery in deliveries if delivery.contact_user_id]
     uow.publish("alert:new", incoming_alert, to=contact_ids)
+
+
+async def remove_contact_deliveries(
+    uow: UnitOfWork, *, alert: Alert, link_ids: Collection[UUID]
+) -> None:
+    await uow.session.execute(
+        delete(AlertDelivery).where(
+            AlertDelivery.alert_id == alert.id, AlertDelivery.contact_link_id.in_(link_ids)
+        )
+    )
+
+
+async def notify_new_contact(
+    uow: UnitOfWork, *, rider_id: UUID, contact_id: UUID, link_id: UUID
+) -> None:
+    """Alert a newly accepted contact, if the rider has an open alert."""
+    alert = await find_open_alert(uow, user_id=rider_id)
+    if alert is None:
+        return
+    delivery = AlertDelivery(alert_id=alert.id, contact_user_id=contact_id, contact_link_id=link_id)
+    await queue_deliveries(uow, alert=alert, deliveries=[delivery])
+    uow.publish("alert:new", await build_incoming_alert(uow, delivery=delivery), to=[contact_id])
+    await publish_to_rider(uow, "alert:update", alert=alert)
 
 
 async def notify_new_authority(uow: UnitOfWork, *, alert: Alert) -> None:

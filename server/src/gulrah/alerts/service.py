@@ -26,21 +26,23 @@ async def raise_alert(uow: UnitOfWork, *, user: User, body: AlertCreate) -> Aler
     """Create an alert, or join her open one. Repeating `body.id` notifies nobody again."""
     await lock_users(uow, user_ids=[user.id])
     point = body.location.to_location_point(uow.now) if body.location else None
+    excluded_link_ids = body.excluded_contact_ids or []
 
-    if alert := await find_alert_by_request(uow, user_id=user.id, request_id=body.id):
-        if point and alert.resolved_at is None:
-            await update_alert_location(uow, alert=alert, point=point)
+    retried_alert = await find_alert_by_request(uow, user_id=user.id, request_id=body.id)
+    alert = retried_alert or await find_open_alert(uow, user_id=user.id)
+    if alert is None:
+        alert = await insert_alert(uow, user=user, alert_id=body.id, is_resolved=False)
+    elif alert.resolved_at:
         return alert
-
-    if alert := await find_open_alert(uow, user_id=user.id):
-        alert.request_id = body.id
-        uow.session.add(AlertRequest(id=body.id, alert_id=alert.id))
-        if uow.now - alert.received_at < MIN_RENOTIFY_INTERVAL:
+    else:
+        await deliveries.remove_contact_deliveries(uow, alert=alert, link_ids=excluded_link_ids)
+        if not retried_alert:
+            alert.request_id = body.id
+            uow.session.add(AlertRequest(id=body.id, alert_id=alert.id))
+        if retried_alert or uow.now - alert.received_at < MIN_RENOTIFY_INTERVAL:
             if point:
                 await update_alert_location(uow, alert=alert, point=point)
             return alert
-    else:
-        alert = await insert_alert(uow, user=user, alert_id=body.id, is_resolved=False)
 
     if point:
         await set_location(uow, alert=alert, point=point)
@@ -48,9 +50,7 @@ async def raise_alert(uow: UnitOfWork, *, user: User, body: AlertCreate) -> Aler
     alert.received_at = uow.now
     check_in = await find_open_check_in(uow, user_id=user.id)
     alert.planned_bus = PlannedBus.model_validate(check_in).model_dump() if check_in else None
-    await deliveries.notify_recipients(
-        uow, alert=alert, excluded_link_ids=body.excluded_contact_ids or []
-    )
+    await deliveries.notify_recipients(uow, alert=alert, excluded_link_ids=excluded_link_ids)
     return alert
 
 

@@ -54,17 +54,17 @@ async def send_code(
     async with context.begin() as uow:
         await record_action(uow, settings, CODE_REQUEST_PER_ADDRESS, subject=client_address)
         request_event = await record_action(uow, settings, CODE_REQUEST, subject=phone)
-        uow.session.add(
-            SignInCode(
-                phone=phone,
-                code_hash=hash_code(settings, phone, code),
-                expires_at=uow.now + CODE_LIFETIME,
-            )
+        stored_code = SignInCode(
+            phone=phone,
+            code_hash=hash_code(settings, phone, code),
+            expires_at=uow.now + CODE_LIFETIME,
         )
+        uow.session.add(stored_code)
     if not await context.sms_sender.send(phone, translate(language, "code.text", code=code)):
-        # An outage of the gateway must not use up her requests.
+        # An outage of the gateway must neither use up her requests nor pile up valid codes.
         async with context.begin() as uow:
             await discard_action(uow, event_id=request_event.id)
+            await uow.session.execute(delete(SignInCode).where(SignInCode.id == stored_code.id))
         raise ApiError(ErrorCode.SMS_UNAVAILABLE, "the SMS gateway did not accept the code")
 
 

@@ -32,6 +32,8 @@ async def sign_in(body: SessionCreate, context: ContextDep) -> SessionRead:
     phone = parse_phone(context.settings, body.phone)
     async with codes.begin_with_code(context, phone=phone, code=body.code) as uow:
         user = await upsert_user(uow, phone=phone, language=body.language)
+        # Shares belong to the previous phone, and must not resume by themselves on this one.
+        await stop_all_sharing(uow, user_id=user.id)
         auth_session = await sessions.create_session(uow, user_id=user.id)
     return SessionRead(
         token=sessions.encode_token(context.settings, auth_session.id),

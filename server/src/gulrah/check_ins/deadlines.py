@@ -4,6 +4,7 @@ from datetime import UTC, datetime, timedelta
 
 from sqlalchemy import and_, or_, select
 
+from gulrah.alerts.queries import find_open_alert
 from gulrah.check_ins.models import CheckInStatus, TripCheckIn
 from gulrah.check_ins.service import GRACE_PERIOD, find_trip_stop
 from gulrah.check_ins.watchers import announce_change, notify_watchers, prompt_rider
@@ -38,6 +39,12 @@ async def enforce_deadlines(context: AppContext) -> None:
 
 
 async def escalate_check_in(uow: UnitOfWork, *, check_in: TripCheckIn) -> None:
+    if await find_open_alert(uow, user_id=check_in.user_id):
+        # A prompt would sound her phone, and "not arrived" would play her alert down. She is
+        # asked once she is safe.
+        check_in.status = CheckInStatus.ACTIVE
+        check_in.overdue_at = None
+        return
     if check_in.status is CheckInStatus.ACTIVE:
         # Counted from the prompt, so that she has the full time even after a server outage.
         check_in.status = CheckInStatus.PROMPTED
@@ -45,7 +52,9 @@ async def escalate_check_in(uow: UnitOfWork, *, check_in: TripCheckIn) -> None:
         prompt_rider(uow, check_in=check_in)
     else:
         check_in.status = CheckInStatus.OVERDUE
-        await notify_watchers(uow, NotificationKind.CHECK_IN_OVERDUE, check_in=check_in)
+        await notify_watchers(
+            uow, NotificationKind.CHECK_IN_OVERDUE, check_in=check_in, should_text=True
+        )
     await announce_change(uow, check_in=check_in)
 
 

@@ -2,8 +2,8 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, text
-from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy import ForeignKey, Index, Uuid, text
+from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from gulrah.database import Base
@@ -63,3 +63,5 @@ class TripCheckIn(Base):
     # When her watchers are told, set once she has been prompted.
     overdue_at: Mapped[datetime | None]
     ended_at: Mapped[datetime | None]
+    # The contact links of those who were watching when it ended. They may see the outcome.
+    final_watcher_link_ids: Mapped[list[UUID] | None] = mapped_column(ARRAY(Uuid))

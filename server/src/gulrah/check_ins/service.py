@@ -13,6 +13,7 @@ from gulrah.errors import ApiError, ErrorCode, NotFoundError
 from gulrah.geo import compute_distance_m
 from gulrah.notifications.models import NotificationKind
 from gulrah.sharing.models import ShareSession
+from gulrah.sharing.queries import list_trip_shares
 from gulrah.sharing.schemas import LocationPointRead
 from gulrah.sharing.service import end_shares, start_shares
 from gulrah.transit.schemas import TripProgress, TripStop
@@ -147,17 +148,24 @@ async def extend_check_in(
     check_in.overdue_at = None
     await announce_change(uow, check_in=check_in)
     if was_overdue:
-        await notify_watchers(uow, NotificationKind.CHECK_IN_EXTENDED, check_in=check_in)
+        await notify_watchers(
+            uow, NotificationKind.CHECK_IN_EXTENDED, check_in=check_in, should_text=True
+        )
 
 
 async def end_check_in(uow: UnitOfWork, *, check_in: TripCheckIn, status: CheckInStatus) -> None:
     """Tell the watchers, and end the sharing that the check-in started."""
     if check_in.ended_at:
         return
+    was_overdue = check_in.status is CheckInStatus.OVERDUE
+    shares = await list_trip_shares(uow, check_in_id=check_in.id)
     check_in.status = status
     check_in.ended_at = uow.now
+    check_in.final_watcher_link_ids = [share.contact_link_id for share in shares]
     await announce_change(uow, check_in=check_in)
-    await notify_watchers(uow, NotificationKind.CHECK_IN_ENDED, check_in=check_in)
+    await notify_watchers(
+        uow, NotificationKind.CHECK_IN_ENDED, check_in=check_in, should_text=was_overdue
+    )
     await end_shares(uow, ShareSession.check_in_id == check_in.id)
 
 

@@ -5,6 +5,7 @@ from uuid import UUID
 
 from sqlalchemy import delete
 
+from gulrah.alerts.deliveries import notify_new_contact
 from gulrah.contacts.models import ContactBlock, ContactLink
 from gulrah.contacts.queries import (
     VisibleLink,
@@ -74,6 +75,9 @@ async def accept_request(uow: UnitOfWork, *, user: User, link_id: UUID) -> Visib
     require_contact_capacity(user, await list_visible_links(uow, user=user))
     link.contact_user_id = user.id
     uow.publish("contacts:changed", to=[link.owner_id])
+    # An alert overtakes an acceptance that is queued on her phone, and must still reach her.
+    await notify_new_contact(uow, rider_id=user.id, contact_id=link.owner_id, link_id=link.id)
+    await notify_new_contact(uow, rider_id=link.owner_id, contact_id=user.id, link_id=link.id)
     return visible_link
 
 
@@ -85,7 +89,8 @@ async def remove_link(uow: UnitOfWork, *, user: User, link_id: UUID) -> VisibleL
     )
     if other_user:
         await end_link_sharing(uow, user_id=user.id, other_user_ids=[other_user.id])
-        uow.publish("contacts:changed", to=[user.id, other_user.id])
+        uow.publish("contacts:changed", to=[other_user.id])
+    uow.publish("contacts:changed", to=[user.id])
     await uow.session.delete(visible_link.link)
     return visible_link
 

@@ -152,6 +152,7 @@ def upgrade() -> None:
         sa.Column("extended_deadline_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("overdue_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("ended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("final_watcher_link_ids", postgresql.ARRAY(sa.Uuid()), nullable=True),
         sa.ForeignKeyConstraint(["city_id"], ["cities.id"], name=op.f("fk_trip_check_ins_city_id")),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_trip_check_ins_user_id"), ondelete="CASCADE"
