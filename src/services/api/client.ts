@@ -77,7 +77,12 @@ export function createApiClient(dependencies: Dependencies): ApiClient {
   const http = axios.create({ baseURL: apiUrl, adapter: httpAdapter, validateStatus: null });
 
   /** Resolves to null without a response. axios reports a timeout and a network error alike. */
-  async function transmit(method: Method, url: string, request: RawRequest, token: string | null) {
+  async function transmitRequest(
+    method: Method,
+    url: string,
+    request: RawRequest,
+    token: string | null,
+  ) {
     const controller = new AbortController();
     const abort = (): void => controller.abort();
     const timer = setTimeout(abort, request.timeoutMs ?? DEFAULT_TIMEOUT_MS);
@@ -99,13 +104,18 @@ export function createApiClient(dependencies: Dependencies): ApiClient {
     }
   }
 
-  async function send(method: Method, pathTemplate: string, request: RawRequest) {
+  async function sendRequest(method: Method, pathTemplate: string, request: RawRequest) {
     const { session } = store.getState();
     if (!request.isPublic && !session.isSignedIn) throw new AppError('unauthorized');
     const token = request.isPublic ? null : await tokenStore.getToken();
 
     const sentAtMs = Date.now();
-    const response = await transmit(method, fillPath(pathTemplate, request.path), request, token);
+    const response = await transmitRequest(
+      method,
+      fillPath(pathTemplate, request.path),
+      request,
+      token,
+    );
     if (request.signal?.aborted) throw new AppError('unexpected', { cause: request.signal.reason });
 
     // A proxy or a captive portal answers without this header, and must not pass for the server.
@@ -128,10 +138,10 @@ export function createApiClient(dependencies: Dependencies): ApiClient {
 
   return {
     request: async (method, pathTemplate, request) =>
-      (await send(method, pathTemplate, request as RawRequest)).data,
+      (await sendRequest(method, pathTemplate, request as RawRequest)).data,
 
     async revalidate(pathTemplate, request, previous) {
-      const response = await send('get', pathTemplate, {
+      const response = await sendRequest('get', pathTemplate, {
         timeoutMs: DOWNLOAD_TIMEOUT_MS,
         ...(request as RawRequest),
         etag: previous?.etag,

@@ -22,11 +22,12 @@ async function fetchOpenAlerts(
 ): Promise<IncomingAlert[]> {
   const stateBefore = store.getState();
   const { own, incoming } = await getOpenAlerts(api, signal);
-  const isPhoneAhead =
+  const hasUnsyncedAlertState =
     selectHasQueuedWrite(stateBefore, 'createAlert', 'resolveAlert') ||
     stateBefore.alert.countdownDeadlineMs !== null ||
     store.getState().alert !== stateBefore.alert;
-  if (!isPhoneAhead && (own || stateBefore.alert.sent)) store.dispatch(alertSynchronized(own));
+  if (!hasUnsyncedAlertState && (own || stateBefore.alert.sent))
+    store.dispatch(alertSynchronized(own));
   return incoming;
 }
 

@@ -49,7 +49,7 @@ export function startCacheSync(context: ServiceContext, queries: Queries): Unsub
     void queryClient.refetchQueries({ type: 'active', stale: true }, { cancelRefetch: false });
   }
 
-  function poll(): void {
+  function pollQueries(): void {
     const { isSocketConnected, isServerReachable } = store.getState().connection;
     // Only a response clears "unreachable", so that state polls even with a connected socket.
     const livePrefixes =
@@ -66,7 +66,7 @@ export function startCacheSync(context: ServiceContext, queries: Queries): Unsub
   }
 
   function startPolling(): Unsubscribe {
-    const timer = setInterval(poll, POLL_INTERVAL_MS);
+    const timer = setInterval(pollQueries, POLL_INTERVAL_MS);
     return () => clearInterval(timer);
   }
 

@@ -11,7 +11,7 @@ import { refreshQueries, updateQueryData } from '@/services/cache/queryClient';
 import { dropUserLocations, storeIncomingAlert } from '@/services/cache/updates';
 import type { ServiceContext } from '@/services/context';
 import { getAgeMs, toPointInput } from '@/services/location/points';
-import { alertSynchronized } from '@/store/alertSlice';
+import { alertSynchronized, selectOpenAlertId } from '@/store/alertSlice';
 import { selectQueuedWrites } from '@/store/outboxSlice';
 import { isPastRetention } from '@/store/retention';
 
@@ -86,8 +86,12 @@ const handlers: Handlers = {
     if (store.getState().alert.unsent?.id === alertId) store.dispatch(alertSynchronized(alert));
   },
 
-  async resolveAlert({ api, queryClient }, { alertId }) {
-    await resolveAlert(api, alertId);
+  async resolveAlert({ api, queryClient, store }, { alertId }) {
+    const alert = await resolveAlert(api, alertId);
+    // A delayed raise keeps the alert open. She must see that her contacts still have it.
+    const state = store.getState();
+    const isRaisingAgain = selectOpenAlertId(state) || state.alert.countdownDeadlineMs !== null;
+    if (alert.status !== 'resolved' && !isRaisingAgain) store.dispatch(alertSynchronized(alert));
     refreshQueries(queryClient, queryKeys.openAlerts);
   },
 

@@ -29,7 +29,8 @@ export interface Outbox {
 type Outcome = 'settled' | 'failed' | 'unreachable';
 
 /** Whether a retry would get the same answer. */
-function isRefusal({ status = 0 }: AppError): boolean {
+function isRefusal({ code, status = 0 }: AppError): boolean {
+  if (code === 'rate_limited') return false;
   return status >= 400 && status < 500 && status !== 401 && status !== 408;
 }
 

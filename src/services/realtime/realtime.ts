@@ -57,7 +57,7 @@ export function createRealtimeClient(
     });
   }
 
-  function connect(): Unsubscribe {
+  function connectSocket(): Unsubscribe {
     let isClosed = false;
     let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -86,7 +86,7 @@ export function createRealtimeClient(
           state.session.isSignedIn &&
           state.connection.hasNetwork &&
           state.device.appStatus !== 'background',
-        connect,
+        connectSocket,
       ),
     async sendPoint(point) {
       const reply = await connection?.request('point', point).catch(() => null);

@@ -41,7 +41,8 @@ export const openSocketIo: SocketFactory = (options) => {
 
   return {
     emit(name, payload) {
-      if (socket.connected) socket.emit(name, payload);
+      // Socket.IO would send a missing payload as null, which the server rejects.
+      if (socket.connected) socket.emit(name, payload ?? {});
     },
     async request(name, payload) {
       if (!socket.connected) throw new Error(`Cannot emit "${name}": the socket is disconnected`);

@@ -5,6 +5,7 @@ import type { CodeReceipt } from '@/services/api/types';
 import { deleteUser } from '@/services/api/users';
 import type { CachePersistence } from '@/services/cache/persistence';
 import type { ServiceContext } from '@/services/context';
+import { isTrackingRequired } from '@/services/location/audience';
 import type { Outbox } from '@/services/outbox/outbox';
 import { REVOKING_WRITE_KINDS } from '@/services/outbox/writes';
 import { accountCleared } from '@/store/actions';
@@ -29,9 +30,11 @@ interface Dependencies {
 }
 
 export function createSessionService(
-  { api, device, store, queryClient }: ServiceContext,
+  context: ServiceContext,
   { tokenStore, outbox, cachePersistence }: Dependencies,
 ): SessionService {
+  const { api, device, store, queryClient } = context;
+
   async function clearAccount(): Promise<void> {
     store.dispatch(accountCleared());
     // The city list is public, and holds the emergency number for the Welcome screen.
@@ -76,7 +79,9 @@ export function createSessionService(
       try {
         await deleteSession(api);
       } catch (error) {
-        if (!isConnectionError(error) && store.getState().session.isSignedIn) throw error;
+        // Only the server can end her shares and her trip check-in.
+        const canSignOutOffline = isConnectionError(error) && !isTrackingRequired(context);
+        if (!canSignOutOffline && store.getState().session.isSignedIn) throw error;
       }
       await endSession();
     },

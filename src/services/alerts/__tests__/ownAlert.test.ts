@@ -225,3 +225,11 @@ describe('while the server is unreachable', () => {
     expect(listAlertRequests(app)).toHaveLength(1);
   });
 });
+
+test('shows her alert again when a delayed raise has kept it open', async () => {
+  const app = await startRuntime();
+  await raiseAlert(app);
+  app.api.data.alerts[0].requestId = 'delayed-raise';
+  await resolveAlert(app);
+  expect(getAlert(app)).toMatchObject({ id: 'delayed-raise', status: 'sent' });
+});

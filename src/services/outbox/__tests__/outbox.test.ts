@@ -117,6 +117,13 @@ describe('leaving the queue', () => {
     expect(getRefusedWrites(app)).toMatchObject([{ kind: 'addContact', code: 'contact_limit' }]);
   });
 
+  test('keeps a write that meets the per-minute rate limit', async () => {
+    const app = await startRuntime();
+    app.api.setFault('delete', '/v1/contacts/{contact_id}', { status: 429, code: 'rate_limited' });
+    await enqueueWrite(app, REMOVE_HIRA);
+    expect(listQueuedKinds(app)).toEqual(['removeContact']);
+  });
+
   test('takes a 404 on a retried removal for success', async () => {
     const app = await startRuntime();
     app.api.setFault('delete', '/v1/contacts/{contact_id}', 'loseResponse');

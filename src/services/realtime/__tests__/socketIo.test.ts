@@ -28,7 +28,7 @@ function createCallback() {
 }
 
 /** Connects to a stand-in server on localhost, which emits a canned event to each new socket. */
-async function connect({ token = TOKEN, refusals = [] } = {}) {
+async function connectClient({ token = TOKEN, refusals = [] } = {}) {
   const httpServer = createServer().listen(0, '127.0.0.1');
   await once(httpServer, 'listening');
   const receivedEvents = [];
@@ -59,18 +59,18 @@ function dropConnections() {
 }
 
 test("delivers the server's events", async () => {
-  const { onEvent } = await connect();
+  const { onEvent } = await connectClient();
   expect(await onEvent.waitForCall()).toEqual(CANNED_EVENT);
 });
 
 test('resolves a request to its acknowledgement', async () => {
-  const { onConnect } = await connect();
+  const { onConnect } = await connectClient();
   await onConnect.waitForCall();
   await expect(connection.request('point', { lat: 1 })).resolves.toEqual({ isTracking: true });
 });
 
 test('reconnects after a dropped connection and receives events again', async () => {
-  const { onDisconnect, onEvent } = await connect();
+  const { onDisconnect, onEvent } = await connectClient();
   await onEvent.waitForCall();
   dropConnections();
   await onDisconnect.waitForCall();
@@ -78,7 +78,7 @@ test('reconnects after a dropped connection and receives events again', async ()
 });
 
 test('replays nothing that was sent while disconnected', async () => {
-  const { onConnect, onDisconnect, receivedEvents } = await connect();
+  const { onConnect, onDisconnect, receivedEvents } = await connectClient();
   await onConnect.waitForCall();
   dropConnections();
   await onDisconnect.waitForCall();
@@ -89,8 +89,16 @@ test('replays nothing that was sent while disconnected', async () => {
   expect(receivedEvents).toEqual([['point', { lat: 2 }]]);
 });
 
+test('sends an event without a payload as an empty object', async () => {
+  const { onConnect, receivedEvents } = await connectClient();
+  await onConnect.waitForCall();
+  connection.emit('arrivals:unwatch');
+  await connection.request('point', { lat: 1 });
+  expect(receivedEvents[0]).toEqual(['arrivals:unwatch', {}]);
+});
+
 test('reconnects after the server ends the connection', async () => {
-  const { onConnect } = await connect();
+  const { onConnect } = await connectClient();
   await onConnect.waitForCall();
   server.disconnectSockets(true);
   await onConnect.waitForCall();
@@ -98,13 +106,13 @@ test('reconnects after the server ends the connection', async () => {
 });
 
 test('retries after a refusal that is not about the token', async () => {
-  const { onConnect, onUnauthorized } = await connect({ refusals: ['service_unavailable'] });
+  const { onConnect, onUnauthorized } = await connectClient({ refusals: ['service_unavailable'] });
   await onConnect.waitForCall();
   expect(onUnauthorized).not.toHaveBeenCalled();
 });
 
 test('reports a refused token', async () => {
-  const { onConnect, onUnauthorized } = await connect({ token: 'revoked-token' });
+  const { onConnect, onUnauthorized } = await connectClient({ token: 'revoked-token' });
   await onUnauthorized.waitForCall();
   expect(onConnect).not.toHaveBeenCalled();
 });

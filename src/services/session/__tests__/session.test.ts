@@ -177,6 +177,13 @@ describe('sign-out', () => {
     expect(isSignedIn(app)).toBe(false);
   });
 
+  test('is refused offline while she shares', async () => {
+    const app = await startRuntime();
+    await shareForAnHour(app);
+    await setConnected(app, false);
+    await expect(signOut(app)).rejects.toMatchObject({ code: 'offline' });
+  });
+
   test('is refused while her alert is open', async () => {
     const app = await startRuntime();
     await setConnected(app, false);
