@@ -51,7 +51,7 @@ export function SafetyRatingsScreen(): ReactElement {
         top={
           <>
             <RatingLegend />
-            {map.query.data && <ConnectionChip />}
+            {map.query.data && queuedCount === 0 && <ConnectionChip />}
           </>
         }
         controls={
