@@ -77,13 +77,30 @@ test('loading', async ({ createRider, openApp }) => {
   await captureScreen(page, 'contacts/loading');
 });
 
-test('error and offline', async ({ createRider, openApp }) => {
+test('a refused load', async ({ createRider, openApp }) => {
+  const refusal = {
+    status: 429,
+    headers: {
+      'X-Server-Time': String(Date.now()),
+      'Access-Control-Expose-Headers': 'X-Server-Time',
+    },
+    json: { code: 'rate_limited', message: '', retryAfterS: 120 },
+  };
+  const page = await openApp(await createRider(), {
+    beforeLoad: (page) => page.route(CONTACTS_URL, (route) => route.fulfill(refusal)),
+  });
+  await openContacts(page);
+  await expect(page.getByText("This didn't load")).toBeVisible();
+  await captureScreen(page, 'contacts/error');
+});
+
+test('unreachable and offline', async ({ createRider, openApp }) => {
   const page = await openApp(await createRider(), {
     beforeLoad: (page) => failRequests(page, CONTACTS_URL),
   });
   await openContacts(page);
   await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
-  await captureScreen(page, 'contacts/error');
+  await captureScreen(page, 'contacts/unreachable');
 
   await updateDevice(page, { isAirplaneMode: true });
   await expect(page.getByRole('heading', { name: "You're offline" })).toBeVisible();

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { EmergencyCallButton } from '@/components/layout/EmergencyCallButton';
 import { Screen } from '@/components/layout/Screen';
@@ -38,7 +38,10 @@ export function ProfileSetupScreen(): ReactElement {
           <Button
             label={t('auth.profile.continue')}
             isLoading={setup.isPending}
-            onPress={form.handleSubmit((values) => setup.mutate(values))}
+            onPress={form.handleSubmit(
+              (values) => setup.mutate(values),
+              () => Keyboard.dismiss(),
+            )}
           />
         </>
       }

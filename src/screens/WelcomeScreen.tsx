@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
 import { EmergencyCallButton } from '@/components/layout/EmergencyCallButton';
@@ -47,6 +47,11 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
     },
     onSuccess: (params) => navigation.navigate('VerifyCode', params),
   });
+  // On a small phone the keyboard would hide the checkbox and its error.
+  const submitForm = handleSubmit(
+    ({ phone }) => codeRequest.mutate(phone),
+    () => Keyboard.dismiss(),
+  );
 
   return (
     <Screen
@@ -56,7 +61,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
           <Button
             label={t('auth.welcome.sendCode')}
             isLoading={codeRequest.isPending}
-            onPress={handleSubmit(({ phone }) => codeRequest.mutate(phone))}
+            onPress={submitForm}
           />
           <EmergencyCallButton isQuiet />
         </View>

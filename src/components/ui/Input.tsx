@@ -2,6 +2,7 @@ import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { useLanguage } from '@/hooks/useLanguage';
+import { getScript } from '@/i18n/bidi';
 import { colors, foregroundColors } from '@/theme/colors';
 import { borderWidth, radius, size, spacing } from '@/theme/metrics';
 import { getFontStyle, textVariants, type TextVariant } from '@/theme/typography';
@@ -30,8 +31,9 @@ export function Input({
   const { direction } = useLanguage();
   const [isFocused, setIsFocused] = useState(false);
   const isRtl = direction === 'rtl' && !isLtr;
+  const script = getScript(props.value || props.placeholder || null, direction);
   // A line height misplaces the text of a single-line input on iOS.
-  const { fontFamily, fontSize } = getFontStyle(variant, isRtl ? 'arabic' : 'latin');
+  const { fontFamily, fontSize } = getFontStyle(variant, isLtr ? 'latin' : script);
 
   return (
     <View style={[styles.frame, isFocused && styles.focused, isInvalid && styles.invalid]}>

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type Role } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type Role } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
@@ -8,6 +8,8 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { colors } from '@/theme/colors';
 import { borderWidth, size, spacing } from '@/theme/metrics';
+
+const MIN_WIDTH_FOR_INLINE_BADGE = 360;
 
 export interface RowProps {
   title: string;
@@ -18,8 +20,10 @@ export interface RowProps {
   /** Short secondary text at the end; `trailing` takes any other element. */
   value?: string;
   trailing?: ReactNode;
+  /** At the end like `trailing`, but below the text on a narrow phone. */
+  badge?: ReactNode;
   onPress?: () => void;
-  /** Defaults to true for a pressable row without `trailing`. */
+  /** Defaults to true for a pressable row without `trailing` or `badge`. */
   hasChevron?: boolean;
   /** Set to false outside a RowGroup. */
   hasDivider?: boolean;
@@ -39,8 +43,9 @@ export function Row({
   leading,
   value,
   trailing,
+  badge,
   onPress,
-  hasChevron = Boolean(onPress) && !trailing,
+  hasChevron = Boolean(onPress) && !trailing && !badge,
   hasDivider = true,
   isDestructive = false,
   isDisabled = false,
@@ -51,13 +56,15 @@ export function Row({
   testID,
 }: RowProps): ReactElement {
   const hasLargeText = useHasLargeText();
+  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_INLINE_BADGE;
+  const isStacked = hasLargeText || (isNarrow && Boolean(badge));
   const rowStyle = [styles.row, hasDivider && styles.divider];
 
   const content = (
     <>
       {icon ? <IconTile icon={icon} tone={isDestructive ? 'danger' : 'brand'} /> : leading}
-      <View style={[styles.body, hasLargeText && styles.stackedBody]}>
-        <View style={!hasLargeText && styles.texts}>
+      <View style={[styles.body, isStacked && styles.stackedBody]}>
+        <View style={!isStacked && styles.texts}>
           <Text color={isDestructive ? 'danger' : 'primary'}>{title}</Text>
           {subtitle !== undefined && (
             <Text variant="label" color="secondary">
@@ -66,11 +73,12 @@ export function Row({
           )}
         </View>
         {value !== undefined && (
-          <Text variant="label" color="secondary">
+          <Text variant="label" color="secondary" style={!isStacked && styles.value}>
             {value}
           </Text>
         )}
         {trailing}
+        {badge}
       </View>
       {hasChevron && <Icon name="chevron-forward" size="sm" color="secondary" />}
     </>
@@ -109,6 +117,7 @@ const styles = StyleSheet.create({
   },
   divider: { borderTopWidth: borderWidth.hairline, borderTopColor: colors.surface.border },
   body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  stackedBody: { flexDirection: 'column', alignItems: 'flex-start' },
+  stackedBody: { flexDirection: 'column', alignItems: 'flex-start', gap: spacing.xs },
+  value: { maxWidth: '40%' },
   texts: { flex: 1 },
 });

@@ -45,7 +45,7 @@ export function ContactCard({ contact, nowMs, onOpenOptions }: ContactCardProps)
     }
   }
 
-  function renderStatus(): ReactElement {
+  function renderBadge(): ReactElement | null {
     if (contact.isWaiting) {
       return <Badge tone="warning" icon="time-outline" label={t('common.waiting')} />;
     }
@@ -55,8 +55,10 @@ export function ContactCard({ contact, nowMs, onOpenOptions }: ContactCardProps)
     if (kind === 'blocked') {
       return <Badge icon="ban-outline" label={t('contacts.status.blocked')} />;
     }
-    return <Icon name="ellipsis-horizontal" color="secondary" />;
+    return null;
   }
+
+  const badge = renderBadge();
 
   return (
     <RowGroup role="group" aria-label={name}>
@@ -66,7 +68,8 @@ export function ContactCard({ contact, nowMs, onOpenOptions }: ContactCardProps)
         }
         title={name}
         subtitle={getSubtitle()}
-        trailing={renderStatus()}
+        badge={badge}
+        trailing={!badge && <Icon name="ellipsis-horizontal" color="secondary" />}
         accessibilityHint={t('contacts.options', { name })}
         onPress={isUnsentRequest ? undefined : onOpenOptions}
       />

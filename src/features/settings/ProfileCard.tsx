@@ -27,7 +27,7 @@ export function ProfileCard(): ReactElement {
             leading={<Avatar name={displayName} />}
             title={displayName ?? phone}
             subtitle={cityName ? t('settings.profile.summary', { phone, cityName }) : phone}
-            trailing={
+            badge={
               isWaiting && <Badge tone="warning" icon="time-outline" label={t('common.waiting')} />
             }
             accessibilityHint={t('settings.profile.title')}
