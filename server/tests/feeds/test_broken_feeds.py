@@ -57,7 +57,12 @@ BROKEN_FEEDS = {
     "stops.txt line 2: stop_name .* quote that is not closed": build_feed(
         stops=STOPS.replace("Stop A", '"Stop A')
     ),
-    "stops.txt line 2: field larger than": build_feed(stops=STOPS.replace("Stop A", "x" * 2**18)),
+    "stops.txt line 2: field larger than": build_feed(
+        stops=STOPS.replace("Stop A", '"Stop A') + "\nE,E,24.8,67" * 20_000
+    ),
+    "routes.txt line 1: column route_id is in the header twice": build_feed(
+        routes="route_id,route_id\nR1,R2"
+    ),
     "routes.txt line 3: route_id 'R1' is repeated with different values": build_feed(
         routes="route_id,route_short_name\nR1,P1\nR1,P2"
     ),

@@ -83,7 +83,9 @@ class Polyline:
                 )
             ]
         )
-        return np.maximum.accumulate(located[:, 0]), located[:, 1]
+        # A stop that lies before its predecessor moves up to it, which adds to its offset.
+        stop_distances_m = np.maximum.accumulate(located[:, 0])
+        return stop_distances_m, located[:, 1] + stop_distances_m - located[:, 0]
 
     def _project(self, lat: float, lng: float) -> tuple[Floats, Floats]:
         """Return, per segment, the distance along the path and the offset of the nearest point."""

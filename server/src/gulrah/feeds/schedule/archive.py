@@ -2,35 +2,44 @@
 
 import csv
 import io
+import sys
 import zipfile
 import zlib
 from collections.abc import Callable, Iterator, Sequence
-from contextlib import contextmanager
+from contextlib import contextmanager, suppress
 from dataclasses import dataclass
-from functools import cache
-from itertools import islice, zip_longest
+from functools import partial
 from pathlib import Path, PurePosixPath
-from typing import TYPE_CHECKING, Any
+from typing import Any, TypeVar
 
 from gulrah.feeds.errors import FeedError
+from gulrah.feeds.schedule.cells import create_reader, iterate_batches
 from gulrah.feeds.schedule.values import REPLACEMENT_CHARACTER
 
-if TYPE_CHECKING:
-    from _csv import Reader
+T = TypeVar("T")
 
 MAX_UNPACKED_BYTES = 1024**3
-# Small batches are freed before the garbage collector's first threshold, which halves the time.
-BATCH_ROW_COUNT = 500
+HEADER_ROW_INDEX = -1
 ZIP_ERRORS = (zipfile.BadZipFile, zlib.error, EOFError, OSError, RuntimeError, ValueError)
 
 
 @dataclass(frozen=True)
 class Column:
     name: str
-    parse: Callable[[str], Any]
+    # None yields the raw text, for `parse_cell` to parse if the row turns out to be used.
+    parse: Callable[[str], Any] | None
     is_required: bool = True
-    # Parsing each distinct value once is faster, unless the values rarely repeat.
-    is_memoized: bool = True
+
+
+class ParsedValues(dict[str, Any]):
+    """Parses each distinct text once. A lookup takes half the time of `functools.cache`."""
+
+    def __init__(self, parse: Callable[[str], Any]) -> None:
+        self._parse = parse
+
+    def __missing__(self, text: str) -> Any:
+        value = self[text] = self._parse(text)
+        return value
 
 
 class FeedArchive:
@@ -52,8 +61,8 @@ class FeedArchive:
         return file_name in self._members
 
     def has_column(self, file_name: str, column_name: str) -> bool:
-        with self._open_reader(file_name) as reader:
-            return column_name in _normalize_header(next(filter(any, reader), []))
+        with self._open_lines(file_name) as lines:
+            return column_name in _read_header(lines)
 
     def read_rows(self, file_name: str, columns: Sequence[Column]) -> Iterator[tuple[Any, ...]]:
         for batch in self.read_batches(file_name, columns):
@@ -61,33 +70,48 @@ class FeedArchive:
 
     def read_batches(self, file_name: str, columns: Sequence[Column]) -> Iterator[list[list[Any]]]:
         """Yield the parsed values of consecutive rows, as one list per column."""
-        if not self.has_file(file_name):
-            raise FeedError(f"{file_name} is missing from the zip")
         self._report_progress(f"Reading {file_name}")
-        parsers = [self._create_parser(file_name, column) for column in columns]
-        with self._open_reader(file_name) as reader:
-            rows = filter(any, reader)
-            header = next(rows, None)
-            if header is None:
+        parsers = [
+            ParsedValues(
+                partial(self._parse_text, file_name, column.name, column.parse)
+            ).__getitem__
+            if column.parse
+            else str
+            for column in columns
+        ]
+        with self._open_lines(file_name) as lines:
+            if not (header := _read_header(lines)):
                 return
-            indexes = _find_column_indexes(file_name, reader.line_num, header, columns)
+            if cause := _find_header_defect(header, columns):
+                raise self.create_error(file_name, HEADER_ROW_INDEX, cause)
             row_count = 0
-            while batch := list(islice(rows, BATCH_ROW_COUNT)):
-                cells = dict(enumerate(zip_longest(*batch, fillvalue="")))
-                if any(any(cells[index]) for index in range(len(header), len(cells))):
+            for batch in iterate_batches(lines, len(header)):
+                if any(map(any, batch[len(header) :])):
                     self.add_warning(f"{file_name}: some rows have more values than the header")
-                blank_cells = ("",) * len(batch)
+                cells = dict(zip(header, batch, strict=False))
+                blank_cells = [""] * len(batch[0])
                 yield [
-                    self._parse_cells(file_name, row_count, parse, cells.get(index, blank_cells))
-                    for parse, index in zip(parsers, indexes, strict=True)
+                    self._parse_cells(
+                        file_name, row_count, parse, cells.get(item.name, blank_cells)
+                    )
+                    for parse, item in zip(parsers, columns, strict=True)
                 ]
-                row_count += len(batch)
+                row_count += len(batch[0])
+
+    def parse_cell(
+        self, file_name: str, row_index: int, column_name: str, parse: Callable[[str], T], cell: str
+    ) -> T:
+        try:
+            return self._parse_text(file_name, column_name, parse, cell)
+        except ValueError as error:
+            raise self.create_error(file_name, row_index, str(error)) from None
 
     def create_error(self, file_name: str, row_index: int, cause: str) -> FeedError:
-        """Build the error for a data row. Rereading keeps line counting off the hot path."""
-        with self._open_reader(file_name) as reader:
+        """Build the error for a row. Rereading keeps line counting off the hot path."""
+        with self._open_lines(file_name) as lines, suppress(csv.Error):
+            reader = create_reader(lines)
             line_number = 1
-            remaining_row_count = row_index + 1
+            remaining_row_count = row_index - HEADER_ROW_INDEX
             for row in reader:
                 remaining_row_count -= any(row)
                 if remaining_row_count < 0:
@@ -96,45 +120,41 @@ class FeedArchive:
         return FeedError(f"{file_name} line {line_number}: {cause}")
 
     def _parse_cells(
-        self,
-        file_name: str,
-        first_row_index: int,
-        parse: Callable[[str], Any],
-        cells: Sequence[str],
+        self, file_name: str, row_index: int, parse: Callable[[str], Any], cells: Sequence[str]
     ) -> list[Any]:
         values: list[Any] = []
         try:
             values.extend(map(parse, cells))
         except ValueError as error:
-            raise self.create_error(file_name, first_row_index + len(values), str(error)) from None
+            raise self.create_error(file_name, row_index + len(values), str(error)) from None
         return values
 
-    def _create_parser(self, file_name: str, column: Column) -> Callable[[str], Any]:
-        def parse_cell(cell: str) -> Any:
-            text = cell.strip()
-            if REPLACEMENT_CHARACTER in text:
-                self.add_warning(
-                    f"{file_name}: {column.name} {text[:60]!r} is not valid UTF-8; "
-                    "the undecodable bytes are replaced"
-                )
-            try:
-                return column.parse(text)
-            except ValueError as error:
-                raise ValueError(f"{column.name} {text[:60]!r} {error}") from None
-
-        return cache(parse_cell) if column.is_memoized else parse_cell
+    def _parse_text(
+        self, file_name: str, column_name: str, parse: Callable[[str], T], cell: str
+    ) -> T:
+        text = cell.strip()
+        if REPLACEMENT_CHARACTER in text:
+            self.add_warning(
+                f"{file_name}: {column_name} {text[:60]!r} is not valid UTF-8; "
+                "the undecodable bytes are replaced"
+            )
+        try:
+            return parse(text)
+        except ValueError as error:
+            raise ValueError(f"{column_name} {text[:60]!r} {error}") from None
 
     @contextmanager
-    def _open_reader(self, file_name: str) -> Iterator["Reader"]:
+    def _open_lines(self, file_name: str) -> Iterator[Iterator[str]]:
+        if not self.has_file(file_name):
+            raise FeedError(f"{file_name} is missing from the zip")
         try:
             member = self._zip_file.open(self._members[file_name])
-            with io.TextIOWrapper(member, encoding="utf-8-sig", errors="replace") as text:
-                reader = csv.reader(text, skipinitialspace=True)
-                yield reader
+            with io.TextIOWrapper(member, encoding="utf-8-sig", errors="replace") as lines:
+                yield lines
         except csv.Error as error:
-            raise FeedError(
-                f"{file_name} line {reader.line_num}: {error}; an earlier quote may be unclosed"
-            ) from None
+            # Rereading stops at the row that has the same error.
+            cause = f"{error}; a quote may be unclosed"
+            raise self.create_error(file_name, sys.maxsize, cause) from None
         except ZIP_ERRORS as error:
             raise FeedError(f"{file_name} cannot be unpacked: {error}") from None
 
@@ -178,23 +198,21 @@ def _find_members(zip_file: zipfile.ZipFile) -> dict[str, zipfile.ZipInfo]:
     return {path.name: member for path, member in members.items() if path.parent == directory}
 
 
-def _normalize_header(header: list[str]) -> list[str]:
+def _read_header(lines: Iterator[str]) -> list[str]:
+    header: list[str] = next(filter(any, create_reader(lines)), [])
     return [name.strip().lower() for name in header]
 
 
-def _find_column_indexes(
-    file_name: str, line_number: int, header: list[str], columns: Sequence[Column]
-) -> list[int]:
-    """Return each column's index in the header, or -1 for an absent optional column."""
-    names = _normalize_header(header)
-    location = f"{file_name} line {line_number}"
+def _find_header_defect(header: list[str], columns: Sequence[Column]) -> str | None:
     for separator, separator_name in ((";", "semicolons"), ("\t", "tabs")):
-        if len(names) == 1 and separator in names[0]:
-            raise FeedError(f"{location}: values are separated by {separator_name}, not commas")
+        if len(header) == 1 and separator in header[0]:
+            return f"values are separated by {separator_name}, not commas"
     for column in columns:
-        if column.is_required and column.name not in names:
-            raise FeedError(
-                f"{location}: column {column.name} is missing from the header "
-                f"{','.join(header)[:120]!r} (GTFS files are comma-separated UTF-8)"
+        if column.is_required and column.name not in header:
+            return (
+                f"column {column.name} is missing from the header {','.join(header)[:120]!r} "
+                "(GTFS files are comma-separated UTF-8)"
             )
-    return [names.index(column.name) if column.name in names else -1 for column in columns]
+        if header.count(column.name) > 1:
+            return f"column {column.name} is in the header twice"
+    return None

@@ -4,8 +4,6 @@ from collections.abc import Mapping, Sequence
 from dataclasses import dataclass, field
 from typing import NamedTuple
 
-import numpy as np
-
 from gulrah.feeds.polyline import Floats, Polyline
 from gulrah.feeds.schedule.archive import FeedArchive
 from gulrah.feeds.schedule.records import StopRecord, TripRecord
@@ -13,7 +11,6 @@ from gulrah.feeds.schedule.shapes import build_path
 from gulrah.feeds.schedule.stop_times import (
     FILE_NAME,
     NO_STOP_INDEX,
-    Integers,
     StopTimes,
     StopTimeTable,
     compute_offsets,
@@ -25,8 +22,8 @@ class TimedTrip(NamedTuple):
     trip_id: str
     service_id: str
     start_times_s: list[int]
-    arrival_offsets_s: Integers
-    departure_offsets_s: Integers
+    arrival_offsets_s: list[int]
+    departure_offsets_s: list[int]
 
 
 @dataclass
@@ -43,6 +40,14 @@ class TripPattern:
     trips: list[TimedTrip] = field(default_factory=list)
 
 
+class TripTemplate(NamedTuple):
+    """What trips that differ only in their start time and service have in common."""
+
+    pattern: TripPattern
+    arrival_offsets_s: list[int]
+    departure_offsets_s: list[int]
+
+
 @dataclass
 class PatternBuilder:
     archive: FeedArchive
@@ -53,38 +58,57 @@ class PatternBuilder:
     table: StopTimeTable
     # Thousands of trips share a few paths and running times, so each is computed once.
     _paths: dict[object, tuple[Polyline, Floats]] = field(default_factory=dict)
-    _offsets: dict[object, tuple[Integers, Integers]] = field(default_factory=dict)
+    _patterns: dict[object, TripPattern] = field(default_factory=dict)
+    _templates: dict[object, TripTemplate | None] = field(default_factory=dict)
 
     def build_patterns(self) -> list[TripPattern]:
-        patterns: dict[object, TripPattern] = {}
-        for trip_index, row_indexes, stop_times in self.table.iterate_trips():
-            if len(row_indexes) < 2 or self._is_flexible(stop_times):
-                continue
+        for trip_index, start_s, rows in self.table.trips:
             trip = self.trips[trip_index]
-            self._check_terminal_times(trip, row_indexes, stop_times)
-            key = (
-                *(trip.route_id, trip.direction_id, trip.headsign, self.shapes.get(trip.shape_id)),
-                *(stop_times.stop_indexes.tobytes(), stop_times.stop_sequences.tobytes()),
-                *(stop_times.headsign_indexes.tobytes(), stop_times.has_pickup.tobytes()),
+            columns = [column[rows].tobytes() for column in self.table.stop_times]
+            key = (trip.route_id, trip.direction_id, trip.headsign, trip.shape_id, *columns)
+            if key not in self._templates:
+                self._templates[key] = self._build_template(trip, rows)
+            if template := self._templates[key]:
+                pattern, arrivals_s, departures_s = template
+                start_times_s = self.frequency_starts.get(trip.trip_id, [start_s])
+                pattern.trips.append(
+                    TimedTrip(
+                        trip.trip_id, trip.service_id, start_times_s, arrivals_s, departures_s
+                    )
+                )
+        return list(self._patterns.values())
+
+    def _build_template(self, trip: TripRecord, rows: slice) -> TripTemplate | None:
+        """Return None for a trip that has no fixed departures."""
+        stop_times = self.table.stop_times.select_rows(rows)
+        if len(stop_times.stop_indexes) < 2 or self._is_flexible(stop_times):
+            return None
+        for index, position in ((0, "first"), (-1, "last")):
+            if stop_times.departures_s[index] == BLANK_TIME:
+                cause = f"the {position} stop of trip_id {trip.trip_id!r} has no time"
+                row_index = int(self.table.row_indexes[rows][index])
+                raise self.archive.create_error(FILE_NAME, row_index, cause)
+
+        key = (
+            *(trip.route_id, trip.direction_id, trip.headsign, self.shapes.get(trip.shape_id)),
+            *(stop_times.stop_indexes.tobytes(), stop_times.stop_sequences.tobytes()),
+            *(stop_times.headsign_indexes.tobytes(), stop_times.has_pickup.tobytes()),
+        )
+        if key not in self._patterns:
+            self._patterns[key] = self._build_pattern(trip, stop_times)
+        pattern = self._patterns[key]
+        arrivals_s, departures_s = compute_offsets(stop_times, pattern.stop_distances_m)
+        if departures_s != sorted(departures_s):
+            self.archive.add_warning(
+                f"{FILE_NAME}: the times of trip_id {trip.trip_id!r} decrease along the trip"
             )
-            if key not in patterns:
-                patterns[key] = self._build_pattern(trip, stop_times)
-            patterns[key].trips.append(self._build_trip(trip, stop_times, patterns[key]))
-        return list(patterns.values())
+        return TripTemplate(pattern, arrivals_s, departures_s)
 
     def _is_flexible(self, stop_times: StopTimes) -> bool:
         return self.table.has_flexible_trips and (
             NO_STOP_INDEX in stop_times.stop_indexes
             or BLANK_TIME in stop_times.departures_s[[0, -1]]
         )
-
-    def _check_terminal_times(
-        self, trip: TripRecord, row_indexes: Integers, stop_times: StopTimes
-    ) -> None:
-        for index, position in ((0, "first"), (-1, "last")):
-            if stop_times.departures_s[index] == BLANK_TIME:
-                cause = f"the {position} stop of trip_id {trip.trip_id!r} has no time"
-                raise self.archive.create_error(FILE_NAME, int(row_indexes[index]), cause)
 
     def _build_pattern(self, trip: TripRecord, stop_times: StopTimes) -> TripPattern:
         stops = [self.stops[index] for index in stop_times.stop_indexes]
@@ -113,18 +137,3 @@ class PatternBuilder:
             path=path,
             stop_distances_m=stop_distances_m,
         )
-
-    def _build_trip(
-        self, trip: TripRecord, stop_times: StopTimes, pattern: TripPattern
-    ) -> TimedTrip:
-        start_s = int(stop_times.departures_s[0])
-        times_s = np.concatenate((stop_times.arrivals_s, stop_times.departures_s))
-        key = (id(pattern), (times_s - start_s).tobytes(), (times_s == BLANK_TIME).tobytes())
-        if key not in self._offsets:
-            self._offsets[key] = compute_offsets(stop_times, pattern.stop_distances_m)
-            if (np.diff(self._offsets[key][1]) < 0).any():
-                self.archive.add_warning(
-                    f"{FILE_NAME}: the times of trip_id {trip.trip_id!r} decrease along the trip"
-                )
-        start_times_s = self.frequency_starts.get(trip.trip_id, [start_s])
-        return TimedTrip(trip.trip_id, trip.service_id, start_times_s, *self._offsets[key])

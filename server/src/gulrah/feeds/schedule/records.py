@@ -74,25 +74,17 @@ def read_stops(archive: FeedArchive) -> dict[str, StopRecord]:
         Column("stop_id", parse_id),
         Column("stop_name", parse_text),
         # Only stops need valid coordinates, so they are parsed once location_type is known.
-        Column("stop_lat", str),
-        Column("stop_lon", str),
+        Column("stop_lat", None),
+        Column("stop_lon", None),
         Column("location_type", allow_blank(parse_integer, 0), is_required=False),
     ]
-
-    def parse_degrees(row_index: int, name: str, text: str, parse: Callable[[str], float]) -> float:
-        try:
-            return parse(text)
-        except ValueError as error:
-            cause = f"{name} {text[:60]!r} {error}"
-            raise archive.create_error("stops.txt", row_index, cause) from None
-
     records: list[tuple[tuple[str, int], StopRecord | None]] = []
     for row_index, row in enumerate(archive.read_rows("stops.txt", columns)):
         stop_id, name, lat_text, lng_text, location_type = row
         stop = None
         if location_type == 0:
-            lat = parse_degrees(row_index, "stop_lat", lat_text, parse_latitude)
-            lng = parse_degrees(row_index, "stop_lon", lng_text, parse_longitude)
+            lat = archive.parse_cell("stops.txt", row_index, "stop_lat", parse_latitude, lat_text)
+            lng = archive.parse_cell("stops.txt", row_index, "stop_lon", parse_longitude, lng_text)
             stop = StopRecord(stop_id, name or stop_id, lat, lng)
         records.append(((stop_id, location_type), stop))
     locations = index_records(archive, "stops.txt", "stop_id and location_type", records)
@@ -116,7 +108,7 @@ def read_trips(
     archive: FeedArchive, route_ids: Collection[str], service_ids: Collection[str]
 ) -> dict[str, TripRecord]:
     columns = [
-        Column("trip_id", parse_id, is_memoized=False),
+        Column("trip_id", parse_id),
         Column("route_id", _create_id_parser(route_ids, "in routes.txt")),
         Column(
             "service_id", _create_id_parser(service_ids, "in calendar.txt or calendar_dates.txt")

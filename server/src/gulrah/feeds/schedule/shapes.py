@@ -11,28 +11,18 @@ from gulrah.feeds.schedule.archive import Column, FeedArchive
 from gulrah.feeds.schedule.records import StopRecord
 from gulrah.feeds.schedule.values import parse_id, parse_integer, parse_latitude, parse_longitude
 
+FILE_NAME = "shapes.txt"
 MAX_STOP_OFFSET_M = 200
 MAX_DISTANT_STOP_FRACTION = 0.2
 
 
 def read_shapes(archive: FeedArchive, shape_ids: set[str]) -> dict[str, Polyline]:
     """Return the shapes in `shape_ids`. Shapes with the same points share one Polyline."""
-    values_by_shape_id: defaultdict[str, array[float]] = defaultdict(lambda: array("d"))
-    if archive.has_file("shapes.txt"):
-        columns = [
-            Column("shape_id", parse_id),
-            Column("shape_pt_sequence", parse_integer),
-            Column("shape_pt_lat", parse_latitude, is_memoized=False),
-            Column("shape_pt_lon", parse_longitude, is_memoized=False),
-        ]
-        for shape_id, sequence, lat, lng in archive.read_rows("shapes.txt", columns):
-            if shape_id in shape_ids:
-                values_by_shape_id[shape_id].extend((sequence, lat, lng))
-
+    values_by_shape_id = _read_points(archive, shape_ids) if archive.has_file(FILE_NAME) else {}
     shapes: dict[str, Polyline] = {}
     shapes_by_points: dict[bytes, Polyline] = {}
     for shape_id in sorted(shape_ids):
-        rows = np.array(values_by_shape_id.pop(shape_id, [])).reshape(-1, 3)
+        rows = np.array(values_by_shape_id.get(shape_id, ())).reshape(-1, 3)
         points = rows[rows[:, 0].argsort(kind="stable"), 1:]
         points = points[np.diff(points, axis=0, prepend=np.nan).any(axis=1)]
         if len(points) < 2:
@@ -57,3 +47,21 @@ def build_path(stops: Sequence[StopRecord], shape: Polyline | None) -> tuple[Pol
         if np.mean(offsets_m > MAX_STOP_OFFSET_M) <= MAX_DISTANT_STOP_FRACTION:
             return shape, distances_m
     return stop_path, stop_path.point_distances_m
+
+
+def _read_points(archive: FeedArchive, shape_ids: set[str]) -> dict[str, "array[float]"]:
+    """Return each shape's sequence numbers, latitudes and longitudes, interleaved."""
+    columns = [
+        Column("shape_id", parse_id),
+        Column("shape_pt_sequence", parse_integer),
+        Column("shape_pt_lat", None),
+        Column("shape_pt_lon", None),
+    ]
+    values_by_shape_id: defaultdict[str, array[float]] = defaultdict(lambda: array("d"))
+    rows = archive.read_rows(FILE_NAME, columns)
+    for index, (shape_id, sequence, lat_text, lng_text) in enumerate(rows):
+        if shape_id in shape_ids:
+            lat = archive.parse_cell(FILE_NAME, index, "shape_pt_lat", parse_latitude, lat_text)
+            lng = archive.parse_cell(FILE_NAME, index, "shape_pt_lon", parse_longitude, lng_text)
+            values_by_shape_id[shape_id].extend((sequence, lat, lng))
+    return values_by_shape_id

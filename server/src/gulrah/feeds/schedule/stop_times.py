@@ -1,9 +1,8 @@
 """Reads stop_times.txt, which has millions of rows in any order, into sorted integer arrays."""
 
-from array import array
-from collections.abc import Iterator, Sequence
+import struct
+from collections.abc import Sequence
 from dataclasses import dataclass
-from itertools import pairwise
 from typing import NamedTuple
 
 import numpy as np
@@ -36,8 +35,18 @@ class StopTimes(NamedTuple):
     stop_indexes: Integers
     headsign_indexes: Integers
     has_pickup: Integers
+    # Seconds from the first departure of the trip, or BLANK_TIME.
     arrivals_s: Integers
     departures_s: Integers
+
+    def select_rows(self, rows: slice) -> "StopTimes":
+        return StopTimes._make(column[rows] for column in self)
+
+
+class TripRows(NamedTuple):
+    trip_index: int
+    start_s: int
+    rows: slice
 
 
 @dataclass(frozen=True)
@@ -47,17 +56,10 @@ class StopTimeTable:
     headsigns: list[str]
     # GTFS-Flex rows have a zone instead of a stop, and a window instead of times.
     has_flexible_trips: bool
-    trip_indexes: Integers
     # The index of each row in the file, for error messages.
     row_indexes: Integers
     stop_times: StopTimes
-
-    def iterate_trips(self) -> Iterator[tuple[int, Integers, StopTimes]]:
-        """Yield each trip's index, row indexes and stop times."""
-        bounds = np.flatnonzero(np.diff(self.trip_indexes, prepend=-1, append=-1)).tolist()
-        for start, end in pairwise(bounds):
-            stop_times = StopTimes._make([column[start:end] for column in self.stop_times])
-            yield int(self.trip_indexes[start]), self.row_indexes[start:end], stop_times
+    trips: list[TripRows]
 
 
 def read_stop_times(
@@ -85,10 +87,10 @@ def read_stop_times(
         Column("arrival_time", allow_blank(parse_time, BLANK_TIME)),
         Column("departure_time", allow_blank(parse_time, BLANK_TIME)),
     ]
-    buffers = [array("i") for _ in columns]
+    buffers = [bytearray() for _ in columns]
     for batch in archive.read_batches(FILE_NAME, columns):
         for buffer, values in zip(buffers, batch, strict=True):
-            buffer.fromlist(values)
+            buffer.extend(struct.pack(f"{len(values)}i", *values))
 
     arrays = [np.frombuffer(buffer, dtype=np.int32) for buffer in buffers]
     row_indexes = _sort_rows(archive, arrays)
@@ -100,13 +102,12 @@ def read_stop_times(
     arrivals_s, departures_s = stop_times.arrivals_s, stop_times.departures_s
     np.copyto(arrivals_s, departures_s, where=arrivals_s == BLANK_TIME)
     np.copyto(departures_s, arrivals_s, where=departures_s == BLANK_TIME)
-    return StopTimeTable(
-        list(headsign_indexes), has_flexible_trips, arrays[0], row_indexes, stop_times
-    )
+    trips = _split_trips(arrays[0], stop_times)
+    return StopTimeTable(list(headsign_indexes), has_flexible_trips, row_indexes, stop_times, trips)
 
 
-def compute_offsets(stop_times: StopTimes, distances_m: Floats) -> tuple[Integers, Integers]:
-    """Return arrival and departure times relative to the first departure, blanks interpolated.
+def compute_offsets(stop_times: StopTimes, distances_m: Floats) -> tuple[list[int], list[int]]:
+    """Return one trip's arrival and departure offsets with the blanks interpolated.
 
     The first and last stop must have times.
     """
@@ -122,7 +123,7 @@ def compute_offsets(stop_times: StopTimes, distances_m: Floats) -> tuple[Integer
     arrivals_s = np.rint(np.interp(positions, event_positions, times_s)).astype(np.int32)
     departures_s = arrivals_s.copy()
     arrivals_s[is_timed], departures_s[is_timed] = times_s[0::2], times_s[1::2]
-    return arrivals_s - departures_s[0], departures_s - departures_s[0]
+    return (arrivals_s - departures_s[0]).tolist(), (departures_s - departures_s[0]).tolist()
 
 
 def _sort_rows(archive: FeedArchive, arrays: list[Integers]) -> Integers:
@@ -143,6 +144,18 @@ def _sort_rows(archive: FeedArchive, arrays: list[Integers]) -> Integers:
             )
             raise archive.create_error(FILE_NAME, row_index, cause)
     return np.delete(row_indexes, repeats + 1)
+
+
+def _split_trips(trip_indexes: Integers, stop_times: StopTimes) -> list[TripRows]:
+    """Return each trip's rows, and make their times relative to its first departure."""
+    is_bound = np.diff(trip_indexes, prepend=np.int32(-1), append=np.int32(-1)) != 0
+    bounds = np.flatnonzero(is_bound)
+    start_times_s = stop_times.departures_s[bounds[:-1]]
+    row_starts_s = np.repeat(start_times_s, np.diff(bounds))
+    for times_s in (stop_times.arrivals_s, stop_times.departures_s):
+        np.subtract(times_s, row_starts_s, out=times_s, where=times_s != BLANK_TIME)
+    rows = map(slice, bounds[:-1].tolist(), bounds[1:].tolist())
+    return list(map(TripRows, trip_indexes[bounds[:-1]].tolist(), start_times_s.tolist(), rows))
 
 
 def _index_values(values: Sequence[str]) -> dict[str, int]:

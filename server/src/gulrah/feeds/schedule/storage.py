@@ -62,11 +62,10 @@ async def replace_timetable(uow: UnitOfWork, *, city: City, timetable: Timetable
 def _iterate_trip_records(city_id: str, timetable: Timetable) -> Iterator[tuple[Any, ...]]:
     for pattern_index, trips in enumerate(timetable.trips_by_pattern):
         for trip in trips:
-            departure_offsets_s = trip.departure_offsets_s.tolist()
-            end_time_s = max(trip.start_times_s, default=0) + max(departure_offsets_s)
+            end_time_s = max(trip.start_times_s, default=0) + max(trip.departure_offsets_s)
             yield (
                 *(city_id, trip.trip_id, pattern_index, trip.service_id, trip.start_times_s),
-                *(end_time_s, trip.arrival_offsets_s.tolist(), departure_offsets_s),
+                *(end_time_s, trip.arrival_offsets_s, trip.departure_offsets_s),
             )
 
 

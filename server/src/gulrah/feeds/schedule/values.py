@@ -1,5 +1,6 @@
 """Parsers of single GTFS values. Each takes stripped text and raises ValueError with the cause."""
 
+import math
 import re
 from collections.abc import Callable, Mapping
 from datetime import date
@@ -8,7 +9,8 @@ from zoneinfo import ZoneInfo, available_timezones
 
 T = TypeVar("T")
 
-BLANK_TIME = -1
+# Far from any time, and from any difference between two times.
+BLANK_TIME = -(2**30)
 MAX_ID_LENGTH = 255
 MAX_TEXT_LENGTH = 1000
 REPLACEMENT_CHARACTER = "\ufffd"
@@ -103,11 +105,10 @@ def create_reference_parser(targets: Mapping[str, T], target_name: str) -> Calla
 
 
 def _parse_degrees(text: str, *, limit: int) -> float:
-    error = ValueError(f"is not a number from -{limit} to {limit}")
     try:
         degrees = float(text)
     except ValueError:
-        raise error from None
+        degrees = math.nan
     if not -limit <= degrees <= limit:
-        raise error
+        raise ValueError(f"is not a number from -{limit} to {limit}")
     return degrees
