@@ -6,17 +6,21 @@ export async function stallRequests(page: Page, url: string | RegExp): Promise<v
   await page.route(url, () => {});
 }
 
-/** Answers matching requests with 503, for an error state. */
+/** Answers matching requests as a proxy does when the server is down, for the unreachable state. */
 export async function failRequests(page: Page, url: string | RegExp): Promise<void> {
-  await page.route(url, (route) =>
-    route.fulfill({
-      status: 503,
-      json: { code: 'service_unavailable', message: 'Simulated failure' },
-    }),
-  );
+  await page.route(url, (route) => route.fulfill({ status: 503 }));
 }
 
-/** Drops matching requests without a response, as when the server is unreachable. */
-export async function dropRequests(page: Page, url: string | RegExp): Promise<void> {
-  await page.route(url, (route) => route.abort());
+/** Answers matching requests with an error from the server itself, for the error state. */
+export async function refuseRequests(page: Page, url: string | RegExp): Promise<void> {
+  await page.route(url, (route) =>
+    route.fulfill({
+      status: 429,
+      headers: {
+        'X-Server-Time': String(Date.now()),
+        'Access-Control-Expose-Headers': 'X-Server-Time',
+      },
+      json: { code: 'rate_limited', message: 'Simulated refusal', retryAfterS: 120 },
+    }),
+  );
 }

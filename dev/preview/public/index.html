@@ -4,6 +4,7 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <title>Gulrah</title>
+    <link rel="icon" href="/favicon.png" />
     <link rel="stylesheet" href="/preview.css" />
   </head>
   <body>
