@@ -71,13 +71,13 @@ test('an update computed earlier does not replace a later one', async () => {
   expect(getHeadline()).toHaveTextContent(/^6 min/);
 });
 
-test('it does not poll while the socket is up', async () => {
+test('it polls only once a minute while the socket is up', async () => {
   const { api } = await openNurseryStop();
   const initialCount = countArrivalRequests(api);
 
-  await advanceTime(45 * SECOND_MS);
+  await advanceTime(MINUTE_MS);
 
-  expect(countArrivalRequests(api)).toBe(initialCount);
+  expect(countArrivalRequests(api)).toBe(initialCount + 1);
 });
 
 test('it polls every 15 s while the socket is down', async () => {

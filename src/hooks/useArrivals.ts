@@ -10,6 +10,8 @@ import { useIsSocketConnected } from './useIsSocketConnected';
 import { useRuntime } from './useRuntime';
 
 const POLL_INTERVAL_MS = 15_000;
+/** A connected socket that delivers nothing must not leave her with aging times. */
+const SOCKET_BACKUP_INTERVAL_MS = 60_000;
 
 type ArrivalsByStopId = ReadonlyMap<string, StopArrivals>;
 
@@ -30,8 +32,12 @@ function storeArrivals(queryClient: QueryClient, result: StopArrivals): void {
   });
 }
 
-/** Fetches the arrivals at up to 10 stops while the screen is visible, every 15 s if `isPolled`. */
-export function useArrivals(cityId: string, stopIds: string[], isPolled = true): ArrivalsQuery {
+/** Fetches the arrivals at up to 10 stops every `intervalMs` while the screen is visible. */
+export function useArrivals(
+  cityId: string,
+  stopIds: string[],
+  intervalMs = POLL_INTERVAL_MS,
+): ArrivalsQuery {
   const { api, queryClient } = useRuntime();
   const isVisible = useIsScreenVisible();
 
@@ -45,7 +51,7 @@ export function useArrivals(cityId: string, stopIds: string[], isPolled = true):
     },
     enabled: isVisible && stopIds.length > 0,
     staleTime: 0,
-    refetchInterval: isPolled && POLL_INTERVAL_MS,
+    refetchInterval: intervalMs,
   });
   const { data: arrivalsByStopId } = useQuery<ArrivalsByStopId>({
     queryKey: queryKeys.arrivals(cityId),
@@ -61,5 +67,6 @@ export function useWatchedArrivals(cityId: string, stopId: string): ArrivalsQuer
   useArrivalsWatch<StopArrivals>(cityId, stopId, useIsScreenVisible(), (result) =>
     storeArrivals(queryClient, result),
   );
-  return useArrivals(cityId, [stopId], !useIsSocketConnected());
+  const intervalMs = useIsSocketConnected() ? SOCKET_BACKUP_INTERVAL_MS : POLL_INTERVAL_MS;
+  return useArrivals(cityId, [stopId], intervalMs);
 }

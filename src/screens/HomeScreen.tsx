@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { MapPanel } from '@/components/layout/MapPanel';
 import { Screen } from '@/components/layout/Screen';
@@ -9,6 +9,7 @@ import { NetworkView } from '@/features/buses/NetworkView';
 import { HomeMap } from '@/features/home/HomeMap';
 import { HomeStopList } from '@/features/home/HomeStopList';
 import { useHomeStops } from '@/features/home/useHomeStops';
+import { useIsShortScreen } from '@/features/home/useIsShortScreen';
 import { ReadinessPrompt } from '@/features/readiness/ReadinessPrompt';
 import { HomeHeader } from '@/features/sharing/HomeHeader';
 import { TripHeader } from '@/features/trips/TripHeader';
@@ -16,30 +17,45 @@ import { WatchedTripNotices } from '@/features/trips/WatchedTripNotices';
 import { useCityNetwork } from '@/hooks/useCityNetwork';
 import { useCurrentPosition } from '@/hooks/useCurrentPosition';
 import { useOwnCheckIn } from '@/hooks/useOwnCheckIn';
+import { spacing } from '@/theme/metrics';
 
 export function HomeScreen(): ReactElement {
   const networkQuery = useCityNetwork();
   const position = useCurrentPosition();
   const ownCheckIn = useOwnCheckIn();
   const homeStops = useHomeStops(networkQuery.data, position);
+  const isShortScreen = useIsShortScreen();
 
-  const header = (
-    <ScrollView bounces={false} style={styles.header}>
-      {ownCheckIn ? <TripHeader state={ownCheckIn} /> : <HomeHeader />}
-    </ScrollView>
+  const header = ownCheckIn ? <TripHeader state={ownCheckIn} /> : <HomeHeader />;
+  const content = (
+    <>
+      <OpenAlertBanner />
+      <WatchedTripNotices />
+      <ReadinessPrompt />
+      <NetworkView isCompact query={networkQuery}>
+        {({ city }) => <HomeStopList city={city} position={position} homeStops={homeStops} />}
+      </NetworkView>
+    </>
   );
 
+  // A trip's header leaves a short screen no room for a usable map.
+  if (ownCheckIn && isShortScreen) {
+    return (
+      <Screen isScrollable={false} footer={<AlertButton />}>
+        <ScrollView bounces={false}>
+          {header}
+          <View style={styles.content}>{content}</View>
+        </ScrollView>
+      </Screen>
+    );
+  }
   return (
-    <Screen isScrollable={false} header={header}>
+    <Screen isScrollable={false}>
+      <ScrollView bounces={false} style={styles.header}>
+        {header}
+      </ScrollView>
       <HomeMap network={networkQuery.data} position={position} homeStops={homeStops} />
-      <MapPanel footer={<AlertButton />}>
-        <OpenAlertBanner />
-        <WatchedTripNotices />
-        <ReadinessPrompt />
-        <NetworkView isCompact query={networkQuery}>
-          {({ city }) => <HomeStopList city={city} position={position} homeStops={homeStops} />}
-        </NetworkView>
-      </MapPanel>
+      <MapPanel footer={<AlertButton />}>{content}</MapPanel>
     </Screen>
   );
 }
@@ -47,4 +63,5 @@ export function HomeScreen(): ReactElement {
 const styles = StyleSheet.create({
   // With large text the header scrolls, so that it never pushes the Alert button off the screen.
   header: { zIndex: 1, flexGrow: 0, flexShrink: 0, maxHeight: '56%' },
+  content: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingTop: spacing.md },
 });

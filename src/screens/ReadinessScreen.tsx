@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
@@ -18,17 +19,12 @@ export function ReadinessScreen({ navigation }: ScreenProps<'Readiness'>): React
   const hasOpenAlert = useOwnAlert().alert !== null;
 
   const footer = !hasOpenAlert && (
-    <>
-      <Text variant="label" color="secondary" isCentered>
-        {t('readiness.practiceHint')}
-      </Text>
-      <Button
-        label={t('readiness.practice')}
-        variant={isReady ? 'primary' : 'secondary'}
-        icon="play-outline"
-        onPress={() => navigation.navigate('AlertConfirm', { isPractice: true })}
-      />
-    </>
+    <Button
+      label={t('readiness.practice')}
+      variant={isReady ? 'primary' : 'secondary'}
+      icon="play-outline"
+      onPress={() => navigation.navigate('AlertConfirm', { isPractice: true })}
+    />
   );
 
   return (
@@ -51,6 +47,13 @@ export function ReadinessScreen({ navigation }: ScreenProps<'Readiness'>): React
       {checks.map((check) => (
         <CheckCard key={check.icon} check={check} />
       ))}
+      {!hasOpenAlert && (
+        <Text variant="label" color="secondary" isCentered style={styles.hint}>
+          {t('readiness.practiceHint')}
+        </Text>
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ hint: { marginTop: 'auto' } });

@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import type { StopForecast } from '@/features/buses/arrivals';
 import { listNearbyStops } from '@/features/buses/nearbyStops';
@@ -11,9 +10,9 @@ import { useServerNow } from '@/hooks/useServerNow';
 import type { Coordinates } from '@/lib/geo';
 import type { Stop } from '@/services/api/transit';
 
+import { useIsShortScreen } from './useIsShortScreen';
+
 const TICK_INTERVAL_MS = 5_000;
-/** Below this height, a second row would leave no map. */
-const MIN_TWO_ROW_HEIGHT = 700;
 /** More schedules than this could push one that she opened out of the phone's storage. */
 const MAX_PREFETCHED_ROUTE_COUNT = 3;
 
@@ -32,7 +31,7 @@ export function useHomeStops(
 ): HomeStops {
   const cityId = network?.city.id ?? '';
   const nowMs = useServerNow(TICK_INTERVAL_MS);
-  const rowCount = useWindowDimensions().height < MIN_TWO_ROW_HEIGHT ? 1 : 2;
+  const rowCount = useIsShortScreen() ? 1 : 2;
   const nearbyStops = useMemo(
     () => (network && position ? listNearbyStops(network.stops, position) : []),
     [network, position],

@@ -75,5 +75,5 @@ const styles = StyleSheet.create({
     paddingTop: spacing.md,
     paddingBottom: spacing.sm,
   },
-  titles: { flex: 1 },
+  titles: { flex: 1, marginEnd: spacing.sm },
 });

@@ -13,7 +13,7 @@ import { useWatchedTrips } from './useWatchedTrips';
 
 /** The trip of the contact `userId`, if she watches one. */
 export function ContactTripCard({ userId }: { userId: string }): ReactElement | null {
-  const trip = useWatchedTrips().findLast(({ checkIn }) => checkIn.riderId === userId);
+  const trip = useWatchedTrips().find(({ checkIn }) => checkIn.riderId === userId);
   return trip ? <TripSummary {...trip} /> : null;
 }
 
