@@ -1,14 +1,17 @@
-import { screen, within } from '@testing-library/react-native';
-import { AccessibilityInfo, BackHandler } from 'react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { AccessibilityInfo, BackHandler, Dimensions } from 'react-native';
 
 import { AMNA, createAlert, createDelivery, HIRA } from '../dev/fakes/api/factories';
 import { emitEvent, listAlertRequests, setAppStatus, setConnected } from './support/actions';
-import { openTab, pressButton, pressControl } from './support/interactions';
+import { getTab, openTab, pressButton, pressControl } from './support/interactions';
 import { renderApp } from './support/renderApp';
 import { START_TIME_MS } from './support/startRuntime';
 import { advanceTime, MINUTE_MS, runAndSettle, SECOND_MS } from './support/time';
 
 const TAP_GUARD_MS = 500;
+const DEFAULT_WINDOW = Dimensions.get('window');
+
+beforeEach(() => Dimensions.set({ window: DEFAULT_WINDOW }));
 
 function getHeading(name) {
   return screen.getByRole('heading', { name });
@@ -63,16 +66,35 @@ describe('the countdown', () => {
     expect(getHeading('Your alert is sent')).toBeOnTheScreen();
   });
 
-  it('marks each second with a haptic tick and an announcement', async () => {
+  it('marks each second with a haptic tick', async () => {
     const { device } = await renderApp();
     await pressButton('Alert');
 
     await advanceTime(1.1 * SECOND_MS);
 
     expect(device.haptics.playedPatterns).toEqual(['tick', 'tick']);
+  });
+
+  it('announces the countdown once', async () => {
+    await renderApp();
+    await pressButton('Alert');
+
+    await advanceTime(1.1 * SECOND_MS);
+
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
-      '4 seconds to cancel',
+      '5 seconds to cancel',
     );
+  });
+
+  it('lets a screen reader cancel from the heading', async () => {
+    const { api } = await renderApp();
+    await pressButton('Alert');
+    await advanceTime(SECOND_MS);
+
+    fireEvent(getHeading('Sending your alert'), 'accessibilityAction');
+    await advanceTime(5 * SECOND_MS);
+
+    expect(api.data.alerts).toEqual([]);
   });
 
   it.each(['Cancel', 'Send now'])('ignores "%s" during the first 500 ms', async (label) => {
@@ -94,7 +116,7 @@ describe('the countdown', () => {
     await advanceTime(10 * SECOND_MS);
 
     expect(listAlertRequests(app)).toEqual([]);
-    expect(screen.getByRole('tab', { name: 'Home' })).toBeOnTheScreen();
+    expect(getTab('Home')).toBeOnTheScreen();
   });
 
   it("keeps running after Android's back button", async () => {
@@ -149,6 +171,15 @@ describe('a sent alert', () => {
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
       expect.stringContaining('Amna, Seen'),
     );
+  });
+
+  it('puts the call button above the recipients with large text', async () => {
+    Dimensions.set({ window: { ...DEFAULT_WINDOW, fontScale: 2 } });
+
+    await renderOpenAlert();
+
+    const [first] = screen.getAllByText(/^(Call emergency number 15|Amna)$/);
+    expect(first).toHaveTextContent('Call emergency number 15');
   });
 
   it('urges a call after 2 minutes without an acknowledgement', async () => {

@@ -11,11 +11,10 @@ interface OwnAlertControls extends Omit<OwnAlertService, 'start'> {
   alert: OwnAlertView | null;
   /** She is safe, but the server has not been told yet. */
   isResolveWaiting: boolean;
-  retryNow(): void;
 }
 
 export function useOwnAlert(): OwnAlertControls {
-  const { ownAlert, outbox } = useRuntime();
+  const { ownAlert } = useRuntime();
   const { startAlert, cancelCountdown, sendNow, resolveAlert } = ownAlert;
   return {
     countdownDeadlineMs: useAppSelector((state) => state.alert.countdownDeadlineMs),
@@ -27,6 +26,5 @@ export function useOwnAlert(): OwnAlertControls {
     cancelCountdown,
     sendNow,
     resolveAlert,
-    retryNow: outbox.flush,
   };
 }

@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
@@ -35,7 +35,9 @@ export function CountdownRing({ deadlineMs, isPractice }: CountdownRingProps): R
   const label = t('alerts.confirm.remaining', { count: remainingS });
   const arcLength = CIRCUMFERENCE * remainingFraction;
 
-  useAnnouncement(label);
+  // Announced once: each announcement interrupts the screen reader, and the ticks mark the rest.
+  const [initialLabel] = useState(label);
+  useAnnouncement(initialLabel);
   useEffect(() => {
     haptics.play('tick');
   }, [haptics, remainingS]);

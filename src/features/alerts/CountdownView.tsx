@@ -62,7 +62,16 @@ export function CountdownView({
       )}
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         <View style={styles.titles}>
-          <Text role="heading" variant="display" color="inverse" isCentered>
+          {/* A screen reader starts here, and 5 s is too short to swipe on to Cancel. */}
+          <Text
+            role="heading"
+            variant="display"
+            color="inverse"
+            isCentered
+            accessibilityHint={t('alerts.confirm.cancelHint')}
+            accessibilityActions={[{ name: 'activate', label: t('common.cancel') }]}
+            onAccessibilityAction={() => runUnlessGuarded(onCancel)}
+          >
             {isPractice ? t('alerts.practice.confirmTitle') : t('alerts.confirm.title')}
           </Text>
           <Text color="inverseSecondary" isCentered>

@@ -34,6 +34,7 @@ import { useCurrentCity } from '@/hooks/useCurrentCity';
 import { useCurrentLocation } from '@/hooks/useCurrentLocation';
 import { useEmergencyNumber } from '@/hooks/useEmergencyNumber';
 import { useExternalApps } from '@/hooks/useExternalApps';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useIncomingAlerts } from '@/hooks/useIncomingAlerts';
 import { useServerNow } from '@/hooks/useServerNow';
 import { useSession } from '@/hooks/useSession';
@@ -59,6 +60,7 @@ export function OpenAlertView({ alert, onResolve }: OpenAlertViewProps): ReactEl
   const { data: contacts } = useAcceptedContacts();
   const { data: incomingAlerts = [] } = useIncomingAlerts();
   const isShortScreen = useWindowDimensions().height < MIN_HEIGHT_FOR_LEADING_MAP;
+  const hasLargeText = useHasLargeText();
   const textLocation = useCurrentLocation() ?? alert.location;
 
   const isSent = isAlertSent(alert);
@@ -82,6 +84,24 @@ export function OpenAlertView({ alert, onResolve }: OpenAlertViewProps): ReactEl
   );
   const isLocationFirst = !isShortScreen || !alert.location;
 
+  const helpButtons = (
+    <>
+      <EmergencyCallButton />
+      {!isSent && (
+        <Button
+          label={
+            textLocation && phones.length > 0
+              ? t('alerts.active.textLocation')
+              : t('alerts.active.textForHelp')
+          }
+          variant="secondary"
+          icon="chatbubble-outline"
+          onPress={() => openTextMessage(phones, formatHelpText(t, textLocation))}
+        />
+      )}
+    </>
+  );
+
   useAnnouncement([summary.title, summary.subtitle, ...statuses].join('\n'));
   useHapticCue('success', listAcknowledgements(alert).length);
   useHapticCue('warning', Number(alert.status === 'failed'));
@@ -103,23 +123,13 @@ export function OpenAlertView({ alert, onResolve }: OpenAlertViewProps): ReactEl
       }
       footer={
         <>
-          <EmergencyCallButton />
-          {!isSent && (
-            <Button
-              label={
-                textLocation && phones.length > 0
-                  ? t('alerts.active.textLocation')
-                  : t('alerts.active.textForHelp')
-              }
-              variant="secondary"
-              icon="chatbubble-outline"
-              onPress={() => openTextMessage(phones, formatHelpText(t, textLocation))}
-            />
-          )}
+          {!hasLargeText && helpButtons}
           <ResolveButton message={t('alerts.resolve.message')} onConfirm={onResolve} />
         </>
       }
     >
+      {/* With large text the footer scrolls, and would put these below every recipient. */}
+      {hasLargeText && helpButtons}
       {isSignedOut && (
         <Notice
           icon="log-in-outline"

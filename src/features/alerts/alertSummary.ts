@@ -41,7 +41,7 @@ function getNotSentReason(
 function formatSeenTitle(t: TFunction, first: AlertDelivery, count: number): string {
   if (count > 1) return t('alerts.active.seenByMany', { count });
   return first.recipientType === 'authority'
-    ? t('alerts.active.seenByDesk')
+    ? t('alerts.active.seenByAuthority')
     : t('alerts.active.seenByContact', { name: first.displayName });
 }
 

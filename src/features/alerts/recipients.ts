@@ -59,7 +59,7 @@ export function listExpectedRecipients(
 }
 
 export function formatRecipientName(t: TFunction, { type, name = '' }: Recipient): string {
-  return type === 'authority' ? t('alerts.recipients.desk') : name;
+  return type === 'authority' ? t('alerts.recipients.authority') : name;
 }
 
 export function formatRecipientStatus(t: TFunction, { status, updatedAt }: Recipient): string {
@@ -79,6 +79,8 @@ export function formatAudience(
   contacts: AcceptedContact[] | undefined,
   cityName: string | undefined,
 ): string {
-  const desk = cityName ? t('alerts.confirm.cityDesk', { cityName }) : t('alerts.confirm.desk');
-  return formatList(t, [...listContactPhrases(t, contacts), desk]);
+  const authority = cityName
+    ? t('alerts.confirm.cityAuthority', { cityName })
+    : t('alerts.confirm.authority');
+  return formatList(t, [...listContactPhrases(t, contacts), authority]);
 }
