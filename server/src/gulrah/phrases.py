@@ -20,7 +20,7 @@ def format_age(language: Language, age: timedelta) -> str:
 def format_local_time(time: datetime, timezone: str) -> str:
     local_time = time.astimezone(ZoneInfo(timezone))
     period = "am" if local_time.hour < 12 else "pm"
-    return f"{local_time.hour % 12 or 12}:{local_time:%M} {period}, {local_time:%d/%m/%Y}"
+    return f"{local_time.hour % 12 or 12}:{local_time:%M} {period}, {local_time:%Y-%m-%d}"
 
 
 def format_coordinates(location: LocationPointRead) -> str:

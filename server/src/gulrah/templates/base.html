@@ -14,7 +14,7 @@
     <header class="{% block tone %}{% endblock %}">
       <div class="column">
         <div class="masthead">
-          <span class="brand" lang="en">Gulrah</span>
+          <span class="brand">{{ t("page.brand") }}</span>
           {% set other_language = 'en' if language == 'ur' else 'ur' %}
           <a href="?lang={{ other_language }}" lang="{{ other_language }}">{{ t("page.other_language") }}</a>
         </div>
