@@ -6,6 +6,7 @@ import pytest
 
 from tests.support.feeds import (
     CALENDAR_HEADER,
+    build_files,
     build_frequencies,
     build_shape,
     build_stop_times,
@@ -109,6 +110,19 @@ async def test_frequency_trip_repeats_while_before_end_time(env):
     await import_feed(env, frequencies=build_frequencies("T1,13:00:00,14:00:00,1200"))
 
     assert await list_etas(env, "B") == ["13:10", "13:30", "13:50"]
+
+
+async def test_frequency_that_ends_at_01_00_continues_into_the_next_day(env):
+    await import_feed(env, frequencies=build_frequencies("T1,23:00:00,01:00:00,3600"))
+
+    assert await list_etas(env, "A") == ["23:00", "24:00"]
+
+
+async def test_unused_shape_may_be_invalid(env):
+    feed = build_shape((0, 0), (3000, 0))
+    feed["shapes"] += "\nS2,first,north,east"
+
+    assert (await import_feed(env, **feed)).warnings == []
 
 
 async def test_runs_of_a_frequency_trip_differ_by_start_epoch(env):
@@ -236,6 +250,7 @@ async def test_import_replaces_the_previous_timetable(env):
         (build_trips(T1="A 12:10, B 12:05, C 12:30"), "times of trip_id 'T1' decrease"),
         ({"trips": "trip_id,route_id,service_id,shape_id\nT1,R1,daily,S9"}, "'S9' has no path"),
         ({"routes": "route_id,route_short_name\nR1,P1,extra"}, "more values than the header"),
+        ({"stops": build_files()["stops.txt"] + "\nE,Planned,,"}, "'E' has no coordinates"),
         ({"translations": "table_name;translation"}, "translations are ignored"),
     ],
 )

@@ -47,6 +47,42 @@ async def test_cancellation_for_another_date_leaves_todays_run(env, start_date):
     assert await list_etas(env, "B") == ["12:20"]
 
 
+async def test_cancellation_for_tomorrow_leaves_tonights_run_across_midnight(env):
+    await import_feed(env, **build_trips(T1="A 23:40, B 24:20"))
+    set_time(env, "23:30")
+    trip = {"start_date": "20270112", "schedule_relationship": "CANCELED"}
+
+    await import_updates(env, build_update(trip=trip))
+
+    assert await list_etas(env, "A") == ["23:40"]
+
+
+async def test_run_that_began_before_midnight_matches_with_the_calendar_date(env):
+    await import_feed(env, **build_trips(T1="A 23:40, B 24:20, C 24:30"))
+    set_time(env, "00:10")
+
+    await import_updates(env, build_update(build_delay(2, 60), trip={"start_date": "20270111"}))
+
+    assert await list_etas(env, "B") == ["00:21 live", "24:20"]
+
+
+async def test_bus_on_a_headway_leaves_the_terminal_at_its_stated_start_time(env):
+    await import_feed(env, frequencies=FREQUENCIES)
+    set_time(env, "12:10")
+
+    await import_vehicles(env, build_vehicle(0, trip={"start_time": "12:14:00"}))
+
+    assert await list_etas(env, "A") == ["12:14 live", "12:40"]
+
+
+async def test_delay_of_a_bus_on_a_headway_counts_from_its_stated_start_time(env):
+    await import_feed(env, frequencies=FREQUENCIES)
+
+    await import_updates(env, build_update(build_delay(1, 60), trip={"start_time": "12:14:00"}))
+
+    assert await list_etas(env, "A") == ["12:00", "12:15 live", "12:40"]
+
+
 async def test_stated_time_overrules_a_start_date_that_does_not_fit(env):
     await import_feed(env)
 

@@ -144,6 +144,14 @@ async def test_stops_before_an_update_of_a_trip_not_yet_started_stay_scheduled(e
     assert await list_etas(env, "A") == ["12:10"]
 
 
+async def test_stops_that_a_late_bus_cannot_have_reached_stay_scheduled(env):
+    set_time(env, "12:26")
+
+    await import_updates(env, build_update(build_delay(4, 1200)))
+
+    assert await list_etas(env, "C") == ["12:30"]
+
+
 async def test_canceled_trip_does_not_fall_back_to_the_schedule(env):
     await import_updates(env, build_update(trip={"schedule_relationship": "CANCELED"}))
 

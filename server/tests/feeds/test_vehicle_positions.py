@@ -69,6 +69,34 @@ async def test_bus_last_seen_before_the_stop_stays_due(env):
     assert await list_waits_s(env, "B") == [0]
 
 
+@pytest.mark.parametrize(
+    ("stop_id", "vehicle"),
+    [
+        ("B", build_vehicle(1020)),
+        ("B", build_vehicle(1080, current_status="STOPPED_AT", stop_id="B")),
+        ("A", build_vehicle(40)),
+    ],
+)
+async def test_bus_at_the_stop_is_due_although_its_fix_is_past_it(env, stop_id, vehicle):
+    await import_vehicles(env, vehicle)
+
+    assert await list_waits_s(env, stop_id) == [0]
+
+
+async def test_bus_heading_the_opposite_way_gives_no_estimate(env):
+    await import_vehicles(env, build_vehicle(500, bearing=180))
+
+    assert await list_waits_s(env, "B") == ["scheduled"]
+
+
+async def test_bus_on_the_path_hours_after_its_run_gives_no_estimate(env):
+    set_time(env, "15:30")
+
+    await import_vehicles(env, build_vehicle(500))
+
+    assert await list_waits_s(env, "B") == []
+
+
 async def test_position_over_2_minutes_old_is_ignored(env):
     await import_vehicles(env, build_vehicle(500))
     env.clock.advance(seconds=121)

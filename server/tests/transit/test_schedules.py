@@ -49,7 +49,7 @@ async def test_stops_of_route_variants_merge_in_travel_order(env, rider):
     assert [stop_id for stop_id, _ in await list_departures(rider)] == ["A", "B", "C"]
 
 
-async def test_each_direction_is_named_by_its_most_frequent_destination(env, rider):
+async def test_short_turn_is_listed_apart_and_after_the_main_directions(env, rider):
     rows = "T1,R1,daily,0\nT2,R1,daily,0\nT3,R1,daily,0\nT4,R1,daily,1"
     await import_feed(
         env,
@@ -61,7 +61,7 @@ async def test_each_direction_is_named_by_its_most_frequent_destination(env, rid
 
     directions = (await rider.get_json(SCHEDULE_PATH))["directions"]
 
-    assert [direction["destination"] for direction in directions] == ["Stop C", "Stop A"]
+    assert [direction["destination"] for direction in directions] == ["Stop C", "Stop A", "Stop B"]
 
 
 async def test_date_and_offset_are_the_citys(env, rider):

@@ -1,4 +1,4 @@
-"""A route's departures on one date, by direction and stop."""
+"""A route's departures on one date, by direction, destination and stop."""
 
 from bisect import bisect_left
 from collections import defaultdict
@@ -19,7 +19,7 @@ from gulrah.unit_of_work import UnitOfWork
 SCHEDULE_SPAN_S = SECONDS_PER_DAY + 12 * 3600
 
 
-@dataclass
+@dataclass(eq=False)
 class PatternRuns:
     pattern: Pattern
     # Per run: its start in seconds from the date's midnight, and its departure offsets.
@@ -31,7 +31,9 @@ async def get_route_schedule(
 ) -> RouteSchedule:
     """Return the trips of `service_date`, and those of the day before that run past midnight."""
     patterns = await uow.session.scalars(
-        select(Pattern).where(Pattern.city_id == city_id, Pattern.route_id == route_id)
+        select(Pattern)
+        .where(Pattern.city_id == city_id, Pattern.route_id == route_id)
+        .order_by(Pattern.pattern_index)
     )
     runs_by_pattern = {pattern.pattern_index: PatternRuns(pattern) for pattern in patterns}
     if not runs_by_pattern:
@@ -61,13 +63,20 @@ async def get_route_schedule(
                 if origin_s + start_s + offsets_s[-1] >= 0
             )
 
-    directions: defaultdict[str, list[PatternRuns]] = defaultdict(list)
+    directions: defaultdict[tuple[str, str], list[PatternRuns]] = defaultdict(list)
     for item in runs_by_pattern.values():
         if item.runs:
-            directions[item.pattern.direction_id or item.pattern.destination].append(item)
+            directions[item.pattern.direction_id, item.pattern.destination].append(item)
     stop_ids = {stop_id for item in runs_by_pattern.values() for stop_id in item.pattern.stop_ids}
     stops = await get_stops_by_id(uow, city_id=city_id, stop_ids=stop_ids)
-    built_directions = (_build_direction(key, directions[key], stops) for key in sorted(directions))
+    busiest_first = sorted(
+        directions.values(), key=lambda items: -sum(len(item.runs) for item in items)
+    )
+    # Each direction's main destination comes before the short turns and branches.
+    main_items = {items[0].pattern.direction_id: items for items in reversed(busiest_first)}
+    ordered_items = [main_items[direction_id] for direction_id in sorted(main_items)]
+    ordered_items += [items for items in busiest_first if items not in ordered_items]
+    built_directions = (_build_direction(items, stops) for items in ordered_items)
     return RouteSchedule(
         route_id=route_id,
         service_date=service_date,
@@ -79,19 +88,17 @@ async def get_route_schedule(
     )
 
 
-def _build_direction(
-    direction_id: str, items: list[PatternRuns], stops: dict[str, Stop]
-) -> ScheduleDirection:
+def _build_direction(items: list[PatternRuns], stops: dict[str, Stop]) -> ScheduleDirection:
     departures_s: defaultdict[str, set[int]] = defaultdict(set)
     for item in items:
         for index in item.pattern.departure_stop_indexes:
             times_s = (start_s + offsets_s[index] for start_s, offsets_s in item.runs)
             departures_s[item.pattern.stop_ids[index]].update(s for s in times_s if s >= 0)
-    main_pattern = max(items, key=lambda item: len(item.runs)).pattern
+    pattern = items[0].pattern
     return ScheduleDirection(
-        id=direction_id,
-        destination=main_pattern.destination,
-        destination_translations=main_pattern.destination_translations,
+        id=f"{pattern.direction_id}:{pattern.destination}",
+        destination=pattern.destination,
+        destination_translations=pattern.destination_translations,
         stops=[
             ScheduleStop(
                 stop_id=stop_id,

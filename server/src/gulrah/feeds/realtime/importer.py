@@ -162,7 +162,10 @@ async def _load_matchers(
     days = await list_service_days_around(
         uow, city_id=city_id, epoch=header_epoch, other_dates=list(filter(None, start_dates))
     )
-    return {trip.trip_id: TripMatcher(trip, patterns[trip.pattern_index], days) for trip in trips}
+    return {
+        trip.trip_id: TripMatcher(trip, patterns[trip.pattern_index], days, header_epoch)
+        for trip in trips
+    }
 
 
 async def _load_recent_predictions(

@@ -12,7 +12,7 @@ from gulrah.transit.models import Pattern, ScheduledTrip, ServiceDay
 from gulrah.transit.service_days import SECONDS_PER_DAY
 
 # How long a late bus may run after its scheduled end.
-MAX_OVERRUN_S = 3600
+MAX_OVERRUN_S = 2 * 3600
 CANCELED_RELATIONSHIPS = (TripDescriptor.CANCELED, TripDescriptor.DELETED)
 
 
@@ -21,6 +21,7 @@ class TripMatcher:
     trip: ScheduledTrip
     pattern: Pattern
     days: Sequence[ServiceDay]
+    message_epoch: int
     # The vehicle on each run that the current message has described so far.
     vehicle_key_by_start_epoch: dict[int, str] = field(default_factory=dict)
 
@@ -56,7 +57,7 @@ class TripMatcher:
         def get_rank(run: tuple[ServiceDay, int]) -> tuple[bool, int, float]:
             day, start_s = run
             difference_s = (
-                0 if stated_start_s is None else _get_clock_gap_s(start_s, stated_start_s)
+                0 if stated_start_s is None else abs(_subtract_clock_times(start_s, stated_start_s))
             )
             is_exact = stated_start_s is not None and difference_s == 0
             # Two buses on one frequency trip are two runs, even if they are bunched.
@@ -76,13 +77,21 @@ class TripMatcher:
         day, start_s = min(dated_runs or runs, key=get_rank)
         return day.origin_epoch + start_s
 
+    def get_stated_start_epoch(self, descriptor: TripDescriptor, start_epoch: int) -> int:
+        """Return when a matched run starts: a bus on a headway may start between two runs."""
+        stated_start_s = parse_field(descriptor.start_time, parse_time)
+        if stated_start_s is None or not self.is_frequency_trip:
+            return start_epoch
+        day = min(self.days, key=lambda day: abs(day.origin_epoch + stated_start_s - start_epoch))
+        return start_epoch + _subtract_clock_times(stated_start_s, start_epoch - day.origin_epoch)
+
     def _list_dates(self, day: ServiceDay, start_s: int) -> list[date]:
-        """Return a run's service date and the calendar dates on which it is on the road."""
-        end_s = start_s + self.trip.arrival_offsets_s[-1] + MAX_OVERRUN_S
-        return [
-            day.service_date + timedelta(days=time_s // SECONDS_PER_DAY)
-            for time_s in (0, start_s, end_s)
-        ]
+        """Return a run's service date, and the calendar dates that agencies give instead."""
+        dates = [day.service_date, day.service_date + timedelta(days=start_s // SECONDS_PER_DAY)]
+        end_epoch = day.origin_epoch + start_s + self.trip.arrival_offsets_s[-1] + MAX_OVERRUN_S
+        if day.end_epoch <= self.message_epoch <= end_epoch:
+            dates.append(day.service_date + timedelta(days=1))
+        return dates
 
 
 def list_stop_indexes(
@@ -98,6 +107,6 @@ def list_stop_indexes(
     return id_indexes or sequence_indexes
 
 
-def _get_clock_gap_s(first_s: int, second_s: int) -> int:
-    """Return the distance between two times of day: 24:30 and 00:30 are the same."""
-    return min((first_s - second_s) % SECONDS_PER_DAY, (second_s - first_s) % SECONDS_PER_DAY)
+def _subtract_clock_times(first_s: int, second_s: int) -> int:
+    """Return the shortest difference between two times of day: 24:30 and 00:30 are the same."""
+    return (first_s - second_s + SECONDS_PER_DAY // 2) % SECONDS_PER_DAY - SECONDS_PER_DAY // 2

@@ -42,9 +42,12 @@ def predict_from_update(
         )
         if start_epoch is None:
             return None
-        runs.append(UpdatedRun(matcher, start_epoch, stop_updates, abs(start_epoch - estimate)))
+        runs.append((abs(start_epoch - estimate), start_epoch, stop_updates))
 
-    run = min(runs, key=lambda run: run.start_error_s)
+    _, start_epoch, stop_updates = min(runs, key=lambda run: run[0])
+    run = UpdatedRun(
+        matcher, matcher.get_stated_start_epoch(update.trip, start_epoch), stop_updates
+    )
     times: list[StopTime | None]
     if update.trip.schedule_relationship in CANCELED_RELATIONSHIPS:
         times = [NOT_SERVED] * len(matcher.pattern.stop_ids)
@@ -53,7 +56,7 @@ def predict_from_update(
         passed_count = run.count_passed_stops(times, observed_epoch)
         times[:passed_count] = [NOT_SERVED] * passed_count
     return Prediction(
-        start_epoch=run.start_epoch,
+        start_epoch=start_epoch,
         arrival_epochs=[time.arrival_epoch if time else None for time in times],
         departure_epochs=[time.departure_epoch if time else None for time in times],
     )
@@ -64,7 +67,6 @@ class UpdatedRun:
     matcher: TripMatcher
     start_epoch: int
     stop_updates: dict[int, StopUpdate]
-    start_error_s: int
 
     def get_scheduled_time(self, index: int) -> StopTime:
         trip = self.matcher.trip
@@ -103,7 +105,7 @@ class UpdatedRun:
         if first_index == 0 or first_time is None or first_time == NOT_SERVED:
             return 0
         delay_s = first_time.arrival_epoch - self.get_scheduled_time(first_index).arrival_epoch
-        progress_epoch = observed_epoch - min(delay_s, 0)
+        progress_epoch = observed_epoch - delay_s
         previous_epoch = self.get_scheduled_time(first_index - 1).departure_epoch
         has_passed = progress_epoch >= max(self.start_epoch, previous_epoch - PASSED_STOP_MARGIN_S)
         return first_index if has_passed and times[0] is None else 0

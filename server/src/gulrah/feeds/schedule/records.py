@@ -19,6 +19,7 @@ from gulrah.feeds.schedule.values import (
     parse_time,
     parse_timezone,
 )
+from gulrah.transit.service_days import SECONDS_PER_DAY
 
 K = TypeVar("K")
 T = TypeVar("T")
@@ -82,7 +83,9 @@ def read_stops(archive: FeedArchive) -> dict[str, StopRecord]:
     for row_index, row in enumerate(archive.read_rows("stops.txt", columns)):
         stop_id, name, lat_text, lng_text, location_type = row
         stop = None
-        if location_type == 0:
+        if location_type == 0 and not (lat_text + lng_text).strip():
+            archive.add_warning(f"stops.txt: stop_id {stop_id!r} has no coordinates and is skipped")
+        elif location_type == 0:
             lat = archive.parse_cell("stops.txt", row_index, "stop_lat", parse_latitude, lat_text)
             lng = archive.parse_cell("stops.txt", row_index, "stop_lon", parse_longitude, lng_text)
             stop = StopRecord(stop_id, name or stop_id, lat, lng)
@@ -137,9 +140,15 @@ def read_frequency_starts(
     start_count = 0
     for row_index, row in enumerate(archive.read_rows("frequencies.txt", columns)):
         trip, start_s, end_s, headway_s = row
-        if headway_s == 0 or end_s < start_s:
-            cause = "end_time is before start_time" if headway_s else "headway_secs is 0"
-            raise archive.create_error("frequencies.txt", row_index, cause)
+        if headway_s == 0:
+            raise archive.create_error("frequencies.txt", row_index, "headway_secs is 0")
+        # Some feeds, and spreadsheets, write 25:00 as 01:00.
+        if end_s < start_s - SECONDS_PER_DAY // 2:
+            end_s += SECONDS_PER_DAY
+        if end_s < start_s:
+            raise archive.create_error(
+                "frequencies.txt", row_index, "end_time is before start_time"
+            )
         starts = range(start_s, end_s, headway_s)
         start_count += len(starts)
         if start_count > MAX_FREQUENCY_START_COUNT:

@@ -2,14 +2,14 @@
 
 from array import array
 from collections import defaultdict
-from collections.abc import Sequence
+from collections.abc import Callable, Sequence
 
 import numpy as np
 
 from gulrah.feeds.polyline import Floats, Polyline
 from gulrah.feeds.schedule.archive import Column, FeedArchive
 from gulrah.feeds.schedule.records import StopRecord
-from gulrah.feeds.schedule.values import parse_id, parse_integer, parse_latitude, parse_longitude
+from gulrah.feeds.schedule.values import parse_integer, parse_latitude, parse_longitude
 
 FILE_NAME = "shapes.txt"
 MAX_STOP_OFFSET_M = 200
@@ -51,17 +51,17 @@ def build_path(stops: Sequence[StopRecord], shape: Polyline | None) -> tuple[Pol
 
 def _read_points(archive: FeedArchive, shape_ids: set[str]) -> dict[str, "array[float]"]:
     """Return each shape's sequence numbers, latitudes and longitudes, interleaved."""
-    columns = [
-        Column("shape_id", parse_id),
-        Column("shape_pt_sequence", parse_integer),
-        Column("shape_pt_lat", None),
-        Column("shape_pt_lon", None),
-    ]
+    parsers: dict[str, Callable[[str], float]] = {
+        "shape_pt_sequence": parse_integer,
+        "shape_pt_lat": parse_latitude,
+        "shape_pt_lon": parse_longitude,
+    }
+    columns = [Column("shape_id", str), *(Column(name, None) for name in parsers)]
     values_by_shape_id: defaultdict[str, array[float]] = defaultdict(lambda: array("d"))
-    rows = archive.read_rows(FILE_NAME, columns)
-    for index, (shape_id, sequence, lat_text, lng_text) in enumerate(rows):
-        if shape_id in shape_ids:
-            lat = archive.parse_cell(FILE_NAME, index, "shape_pt_lat", parse_latitude, lat_text)
-            lng = archive.parse_cell(FILE_NAME, index, "shape_pt_lon", parse_longitude, lng_text)
-            values_by_shape_id[shape_id].extend((sequence, lat, lng))
+    for row_index, row in enumerate(archive.read_rows(FILE_NAME, columns)):
+        if row[0] in shape_ids:
+            values_by_shape_id[row[0]].extend(
+                archive.parse_cell(FILE_NAME, row_index, name, parse, cell)
+                for (name, parse), cell in zip(parsers.items(), row[1:], strict=True)
+            )
     return values_by_shape_id

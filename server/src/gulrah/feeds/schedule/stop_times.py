@@ -72,11 +72,12 @@ def read_stop_times(
 
     parse_trip = create_reference_parser(_index_values(trip_ids), "in trips.txt")
     parse_stop = create_reference_parser(
-        _index_values(stop_ids), "a stop (location_type 0) in stops.txt"
+        _index_values(stop_ids), "a stop (location_type 0, with coordinates) in stops.txt"
     )
     has_flexible_trips = archive.has_column(FILE_NAME, "start_pickup_drop_off_window")
     if has_flexible_trips:
         parse_stop = allow_blank(parse_stop, NO_STOP_INDEX)
+    parse_optional_time = allow_blank(parse_time, BLANK_TIME)
     parse_pickup = allow_blank(create_enum_parser(HAS_PICKUP_BY_TYPE), True)
     columns = [
         Column("trip_id", parse_trip),
@@ -84,8 +85,8 @@ def read_stop_times(
         Column("stop_id", parse_stop),
         Column("stop_headsign", parse_headsign, is_required=False),
         Column("pickup_type", parse_pickup, is_required=False),
-        Column("arrival_time", allow_blank(parse_time, BLANK_TIME)),
-        Column("departure_time", allow_blank(parse_time, BLANK_TIME)),
+        Column("arrival_time", parse_optional_time),
+        Column("departure_time", parse_optional_time),
     ]
     buffers = [bytearray() for _ in columns]
     for batch in archive.read_batches(FILE_NAME, columns):
