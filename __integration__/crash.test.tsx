@@ -3,7 +3,7 @@ import { render, screen } from '@testing-library/react-native';
 import { App } from '@/app/App';
 
 import { FakeMapView } from '../dev/fakes/map/FakeMapView';
-import { pressButton } from './support/interactions';
+import { getTab, pressButton } from './support/interactions';
 import { startRuntime } from './support/startRuntime';
 import { advanceTime } from './support/time';
 
@@ -42,5 +42,5 @@ it('opens the app again', async () => {
 
   await pressButton('Open Gulrah again');
 
-  expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+  expect(getTab('Home')).toBeSelected();
 });

@@ -1,11 +1,11 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { AlertActiveScreen } from '@/screens/AlertActiveScreen';
 import { ContactMapScreen } from '@/screens/ContactMapScreen';
 import { IncomingAlertScreen } from '@/screens/IncomingAlertScreen';
 
 import { AMNA, createIncomingAlert } from '../dev/fakes/api/factories';
-import { openTab, pressButton } from './support/interactions';
+import { getTab, openTab, pressButton } from './support/interactions';
 import { renderApp } from './support/renderApp';
 import { advanceTime, runAndSettle, SECOND_MS } from './support/time';
 
@@ -29,6 +29,18 @@ async function raiseAlertWithEndedSession() {
   await advanceTime(5 * SECOND_MS);
   return app;
 }
+
+it('keeps Alert one tap away while a sheet is open', async () => {
+  await renderApp();
+  await openTab('Settings');
+  await pressButton(/Delete account/);
+  const sheet = screen.getByLabelText('Delete your account?');
+
+  fireEvent.press(within(sheet).getByRole('button', { name: 'Alert' }));
+  await advanceTime();
+
+  expect(screen.getByRole('heading', { name: 'Sending your alert' })).toBeOnTheScreen();
+});
 
 describe('an incoming alert', () => {
   it('opens from the socket event', async () => {
@@ -72,7 +84,7 @@ describe('a tapped notification', () => {
 
     await runAndSettle(() => device.notifications.tapNotification({ kind: 'contact_request' }));
 
-    expect(screen.getByRole('tab', { name: 'Contacts' })).toBeSelected();
+    expect(getTab('Contacts')).toBeSelected();
   });
 
   it('opens Home for a check-in prompt', async () => {
@@ -83,7 +95,7 @@ describe('a tapped notification', () => {
       device.notifications.tapNotification({ kind: 'check_in_prompt', checkInId: 'check-in' }),
     );
 
-    expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+    expect(getTab('Home')).toBeSelected();
   });
 
   it('opens Contact Map for an overdue trip', async () => {

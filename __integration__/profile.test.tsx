@@ -1,6 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { fillField, openTab, pressButton } from './support/interactions';
+import { AppError } from '@/lib/errors';
+
+import { fillField, getTab, openTab, pressButton } from './support/interactions';
 import { renderApp } from './support/renderApp';
 import { advanceTime, runAndSettle } from './support/time';
 
@@ -39,7 +41,7 @@ describe('Profile Setup', () => {
       cityId: 'hyderabad',
       emergencyNote: null,
     });
-    expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+    expect(getTab('Home')).toBeSelected();
   });
 
   it('asks for location and notification permission', async () => {
@@ -56,7 +58,7 @@ describe('Profile Setup', () => {
 
     await submitProfile();
 
-    expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+    expect(getTab('Home')).toBeSelected();
   });
 
   it.each(['S', 'S'.repeat(41)])('rejects the name "%s"', async (name) => {
@@ -124,6 +126,17 @@ describe('Edit Profile', () => {
     await pressButton('Save');
 
     expect(screen.getByRole('button', { name: /Sana Baloch/ })).toBeOnTheScreen();
+  });
+
+  it('marks the field that the server refuses', async () => {
+    const { runtime } = await renderProfileEditor();
+    const refusal = new AppError('invalid_input', { field: 'cityId' });
+    jest.spyOn(runtime.outbox, 'submit').mockRejectedValue(refusal);
+
+    await fillField('Your name', 'Sana Baloch');
+    await pressButton('Save');
+
+    expect(screen.getByText('Choose the city where you ride.')).toBeOnTheScreen();
   });
 
   it('shows an offline edit as waiting', async () => {

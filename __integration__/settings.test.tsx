@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createAlert } from '../dev/fakes/api/factories';
-import { openTab, pressButton, pressControl } from './support/interactions';
+import { getTab, openTab, pressButton, pressControl } from './support/interactions';
 import { renderApp } from './support/renderApp';
 import { runAndSettle } from './support/time';
 
@@ -37,7 +37,7 @@ describe('preferences', () => {
     await pressButton(/Language/);
     await pressControl('radio', 'اردو');
 
-    expect(screen.getByRole('tab', { name: 'سیٹنگز' })).toBeSelected();
+    expect(getTab('سیٹنگز')).toBeSelected();
   });
 
   it('tells the server the new language', async () => {

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { fillField, pressButton, pressControl } from './support/interactions';
+import { fillField, getTab, pressButton, pressControl } from './support/interactions';
 import { renderApp } from './support/renderApp';
 import { advanceTime, MINUTE_MS, runAndSettle } from './support/time';
 
@@ -99,7 +99,7 @@ describe('code entry', () => {
 
     await fillField('6-digit code', '123456');
 
-    expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+    expect(getTab('Home')).toBeSelected();
   });
 
   it('accepts a code that is pasted with spaces and direction marks', async () => {
@@ -108,7 +108,7 @@ describe('code entry', () => {
 
     await fillField('6-digit code', '\u200e123 456 ');
 
-    expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+    expect(getTab('Home')).toBeSelected();
   });
 
   it('says that a wrong code is wrong', async () => {

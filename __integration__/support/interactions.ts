@@ -1,5 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { TAB_ROLE } from '@/navigation/TabBar';
+
 import { advanceTime } from './time';
 
 /** Presses a control, then runs the requests and renders that follow. */
@@ -12,8 +14,12 @@ export function pressButton(name: string | RegExp) {
   return pressControl('button', name);
 }
 
+export function getTab(name: string) {
+  return screen.getByRole(TAB_ROLE, { name });
+}
+
 export function openTab(name: string) {
-  return pressControl('tab', name);
+  return pressControl(TAB_ROLE, name);
 }
 
 export async function fillField(label: string, text: string) {

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { captureScreen } from '../support/capture';
 import { updateDevice } from '../support/device';
-import { failRequests, stallRequests } from '../support/requests';
+import { failRequests, refuseRequests, stallRequests } from '../support/requests';
 import { createPhoneNumber } from '../support/Rider';
 import { expect, test } from '../support/test';
 
@@ -78,16 +78,8 @@ test('loading', async ({ createRider, openApp }) => {
 });
 
 test('a refused load', async ({ createRider, openApp }) => {
-  const refusal = {
-    status: 429,
-    headers: {
-      'X-Server-Time': String(Date.now()),
-      'Access-Control-Expose-Headers': 'X-Server-Time',
-    },
-    json: { code: 'rate_limited', message: '', retryAfterS: 120 },
-  };
   const page = await openApp(await createRider(), {
-    beforeLoad: (page) => page.route(CONTACTS_URL, (route) => route.fulfill(refusal)),
+    beforeLoad: (page) => refuseRequests(page, CONTACTS_URL),
   });
   await openContacts(page);
   await expect(page.getByText("This didn't load")).toBeVisible();

@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ErrorBoundary } from '@/app/ErrorBoundary';
+import { ReducedMotionProvider } from '@/app/ReducedMotionProvider';
 import { RefusedWriteToasts } from '@/app/RefusedWriteToasts';
 import type { Runtime } from '@/app/runtime';
 import { RuntimeProvider } from '@/app/RuntimeProvider';
@@ -32,7 +33,9 @@ export function App({ runtime, MapView }: AppProps): ReactElement {
       <MapViewProvider value={MapView}>
         <GestureHandlerRootView>
           <SafeAreaProvider>
-            <AppContent />
+            <ReducedMotionProvider>
+              <AppContent />
+            </ReducedMotionProvider>
           </SafeAreaProvider>
         </GestureHandlerRootView>
       </MapViewProvider>

@@ -117,7 +117,7 @@ export function RootNavigator({ sessionStatus }: RootNavigatorProps): ReactEleme
         <Stack.Screen
           name="AlertActive"
           component={AlertActiveScreen}
-          options={{ animation: 'fade' }}
+          options={{ animation: isMotionReduced ? 'none' : 'fade' }}
         />
       </Stack.Navigator>
       {isReady && sessionStatus === 'signedIn' && <TripMonitor />}

@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -9,6 +9,9 @@ import { borderWidth, iconSize, size, spacing } from '@/theme/metrics';
 
 // Five labels stop fitting a small phone above this font scale.
 const MAX_FONT_SCALE = 1.15;
+
+// iOS has no trait for the tab role, so VoiceOver would read a tab as plain text.
+export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 /** Unlike the default bar, this one grows with its labels, which are taller in Urdu. */
 export function TabBar({
@@ -26,7 +29,7 @@ export function TabBar({
         return (
           <Touchable
             key={route.key}
-            role="tab"
+            role={TAB_ROLE}
             aria-label={options?.title}
             aria-selected={isSelected}
             onPress={() => navigation.navigate(route.name)}

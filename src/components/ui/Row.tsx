@@ -1,15 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View, type Role } from 'react-native';
+import { StyleSheet, View, type Role } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { colors } from '@/theme/colors';
 import { borderWidth, size, spacing } from '@/theme/metrics';
-
-const MIN_WIDTH_FOR_INLINE_BADGE = 360;
 
 export interface RowProps {
   title: string;
@@ -56,7 +55,7 @@ export function Row({
   testID,
 }: RowProps): ReactElement {
   const hasLargeText = useHasLargeText();
-  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_INLINE_BADGE;
+  const isNarrow = useIsNarrowScreen();
   const isStacked = hasLargeText || (isNarrow && Boolean(badge));
   const rowStyle = [styles.row, hasDivider && styles.divider];
 

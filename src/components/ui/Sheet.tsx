@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useRoute } from '@react-navigation/native';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
@@ -7,6 +7,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DirectionView } from '@/components/ui/DirectionView';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
+import { HeaderAlertButton } from '@/features/alerts/HeaderAlertButton';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
+import { useReducedMotion } from '@/hooks/useReducedMotion';
+import { useSession } from '@/hooks/useSession';
 import { colors } from '@/theme/colors';
 import { radius, spacing } from '@/theme/metrics';
 
@@ -17,14 +21,19 @@ export interface SheetProps extends PropsWithChildren {
 }
 
 /**
- * A modal bottom sheet. It fades, which also suits reduced motion, and hides while another
- * screen, such as an incoming alert, is on top.
+ * A modal bottom sheet. It hides while another screen, such as an incoming alert, is on top.
  * iOS cannot present one modal while another is closing: swap the content of one Sheet instead.
  */
 export function Sheet({ isVisible, title, onClose, children }: SheetProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  const isMotionReduced = useReducedMotion();
+  const isNarrowScreen = useIsNarrowScreen();
+  const { status } = useSession();
+  const route = useRoute();
+  // The sheet covers the screen's own Alert control, which must stay one tap away.
+  const hasAlertButton = status === 'signedIn' && route.name !== 'AlertActive';
 
   return (
     <Modal
@@ -32,7 +41,7 @@ export function Sheet({ isVisible, title, onClose, children }: SheetProps): Reac
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      animationType={isMotionReduced ? 'none' : 'fade'}
       aria-modal
       aria-label={title}
       onRequestClose={onClose}
@@ -49,9 +58,14 @@ export function Sheet({ isVisible, title, onClose, children }: SheetProps): Reac
             style={[styles.sheet, { paddingBottom: insets.bottom }]}
           >
             <View style={styles.header}>
-              <Text role="heading" variant="title" style={styles.title}>
+              <Text
+                role="heading"
+                variant={isNarrowScreen ? 'heading' : 'title'}
+                style={styles.title}
+              >
                 {title}
               </Text>
+              {hasAlertButton && <HeaderAlertButton />}
               <IconButton
                 icon="close"
                 color="secondary"
@@ -82,10 +96,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     paddingTop: spacing.md,
-    paddingBottom: spacing.xs,
+    paddingBottom: spacing.md,
     paddingStart: spacing.gutter,
     paddingEnd: spacing.sm,
   },
-  title: { flex: 1 },
+  title: { flex: 1, marginEnd: spacing.sm },
   content: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingBottom: spacing.gutter },
 });

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmergencyCallButton } from '@/components/layout/EmergencyCallButton';
 import { Notice } from '@/components/ui/Notice';
+import { isAlertSent } from '@/features/alerts/alertSummary';
 import { useOwnAlert } from '@/hooks/useOwnAlert';
 import { useSession } from '@/hooks/useSession';
 
@@ -17,7 +18,7 @@ export function SignedOutNotice(): ReactElement | null {
   if (!alert) {
     return isExpired ? <Notice message={t('auth.welcome.sessionExpired')} /> : null;
   }
-  const isUnsent = alert.status === 'pending' || alert.status === 'failed';
+  const isUnsent = !isAlertSent(alert);
   return (
     <>
       <Notice

@@ -1,21 +1,20 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
 
 import { StatusHeader } from '@/components/layout/StatusHeader';
 import { Text } from '@/components/ui/Text';
 import { LanguageButton } from '@/features/auth/LanguageButton';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { colors } from '@/theme/colors';
 import { radius, size, spacing } from '@/theme/metrics';
 
 import logo from '../../../assets/logo.png';
 
-// On a shorter screen the logo would push the form out of view.
-const MIN_HEIGHT_FOR_LOGO = 700;
-
 export function WelcomeHeader(): ReactElement {
   const { t } = useTranslation();
-  const hasLogo = useWindowDimensions().height >= MIN_HEIGHT_FOR_LOGO;
+  // On a short screen the logo would push the form out of view.
+  const hasLogo = !useIsShortScreen();
   return (
     <StatusHeader
       title={t('common.appName')}

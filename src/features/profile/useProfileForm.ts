@@ -2,12 +2,13 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
 import { useOutbox } from '@/hooks/useOutbox';
+import { toAppError } from '@/lib/errors';
 import { profileSchema, type ProfileValues } from '@/lib/validation';
 import type { User } from '@/services/api/types';
 
 interface ProfileForm {
   form: UseFormReturn<ProfileValues>;
-  /** Rejects with an AppError when the server refuses the profile. */
+  /** Rejects with an AppError when the server refuses the profile, and marks the field it names. */
   saveProfile: (values: ProfileValues) => Promise<'sent' | 'queued'>;
 }
 
@@ -22,12 +23,18 @@ export function useProfileForm(user?: User): ProfileForm {
     resolver: zodResolver(profileSchema),
   });
 
-  return {
-    form,
-    saveProfile: (values) =>
-      submit({
-        kind: 'updateProfile',
-        profile: { ...values, emergencyNote: values.emergencyNote || null },
-      }),
-  };
+  async function saveProfile(values: ProfileValues): Promise<'sent' | 'queued'> {
+    try {
+      const profile = { ...values, emergencyNote: values.emergencyNote || null };
+      return await submit({ kind: 'updateProfile', profile });
+    } catch (error) {
+      const refusedField = profileSchema.keyof().safeParse(toAppError(error).field);
+      if (refusedField.success) {
+        form.setError(refusedField.data, { type: 'server' });
+      }
+      throw error;
+    }
+  }
+
+  return { form, saveProfile };
 }

@@ -49,19 +49,19 @@ export const settings = {
     },
     location: {
       title: 'Your location',
-      body: 'Only your latest position, and only while you share it or have an open alert. We keep no history, and erase every position after 24 hours. Nearby stops are found on your phone.',
+      body: 'Only your latest position, and only while you share it or have an open alert. We keep no history, and erase every position after 24 hours. We see which stops and areas you look at, and store none of it. Google supplies the map and sees which area it shows.',
     },
     alerts: {
       title: 'Your alerts',
-      body: "Your contacts and the city's rescue desk get your name, number, note and location. We keep when the alert was raised and who received it. The desk keeps its own records.",
+      body: "Your contacts and the city's rescue desk get your name, number, note and location. We keep its times and who received it for 30 days after you're safe. What they have already received can't be taken back.",
     },
     trips: {
       title: 'Watched trips',
-      body: "The contacts you pick see your bus, your stop and your position. If you don't arrive, they also see your battery level.",
+      body: "The contacts you pick see your bus, your stop and your position. If you don't arrive, they also see your battery level. We erase the trip after 24 hours.",
     },
     ratings: {
       title: 'Your ratings',
-      body: 'The score, the tags and an area about 150 m across, never your exact position. Nobody sees who rated. They stay without your name if you delete your account.',
+      body: 'The score, the tags, the date and an area about 150 m across, never your exact position. We keep the time of day for 24 hours, apart from your name. Nobody sees who rated. They stay without your name if you delete your account.',
     },
     phone: {
       title: 'On this phone',
