@@ -4,7 +4,9 @@ import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from dataclasses import dataclass, field
+from uuid import UUID
 
+from gulrah.alerts.schemas import AlertRead
 from gulrah.auth.sessions import get_session_ids
 from gulrah.database import Database, Workload
 from gulrah.limits import RequestLimiter
@@ -24,6 +26,8 @@ class AppContext:
     push_sender: PushSender | None
     authority_channel: AuthorityChannel
     dispatch_signal: asyncio.Event = field(default_factory=asyncio.Event)
+    # The alert requests in progress, by session id and request id.
+    raise_tasks: dict[tuple[UUID, UUID], asyncio.Task[AlertRead]] = field(default_factory=dict)
 
     @asynccontextmanager
     async def begin(self, workload: Workload = Workload.OTHER) -> AsyncIterator[UnitOfWork]:

@@ -23,6 +23,7 @@ CONNECT_TIMEOUT_S = 10
 
 class Workload(StrEnum):
     ALERT = auto()
+    DISPATCH = auto()
     FIRST_ATTEMPT = auto()
     RETRY = auto()
     OTHER = auto()
@@ -31,6 +32,7 @@ class Workload(StrEnum):
 # Each workload has its own share of the pool, so that a backlog in one delays no other.
 CONNECTION_COUNT_BY_WORKLOAD = {
     Workload.ALERT: 3,
+    Workload.DISPATCH: 1,
     Workload.FIRST_ATTEMPT: 3,
     Workload.RETRY: 2,
     Workload.OTHER: 6,

@@ -2,6 +2,7 @@
 
 from collections.abc import AsyncIterator
 from typing import Annotated
+from uuid import UUID
 
 from fastapi import Depends, Request
 from fastapi.requests import HTTPConnection
@@ -35,12 +36,17 @@ UnitOfWorkDep = Annotated[UnitOfWork, Depends(begin_unit_of_work, scope="functio
 Credentials = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
 
 
-async def get_current_user(
-    context: ContextDep, uow: UnitOfWorkDep, credentials: Credentials
-) -> User:
+async def get_session_id(context: ContextDep, credentials: Credentials) -> UUID:
+    """Check the token's signature. The session may still be revoked."""
     if credentials is None:
         raise ApiError(ErrorCode.UNAUTHORIZED, "the Authorization header has no bearer token")
-    session_id = decode_token(context.settings, credentials.credentials)
+    return decode_token(context.settings, credentials.credentials)
+
+
+SessionId = Annotated[UUID, Depends(get_session_id)]
+
+
+async def get_current_user(session_id: SessionId, uow: UnitOfWorkDep) -> User:
     return await authenticate_session(uow, session_id=session_id)
 
 

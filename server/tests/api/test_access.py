@@ -25,7 +25,9 @@ async def list_admitting_operation_ids(client):
     operation_ids = []
     for operation in PRIVATE_OPERATIONS:
         path = operation.path.format_map(defaultdict(uuid4))
-        response = await client.request(operation.method, f"https://gulrah.test{path}")
+        response = await client.request(
+            operation.method, f"https://gulrah.test{path}", json={"id": str(uuid4())}
+        )
         if response.status_code != 401:
             operation_ids.append(operation.id)
     return operation_ids

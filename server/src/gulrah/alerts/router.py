@@ -1,19 +1,35 @@
+import asyncio
 from uuid import UUID
 
 from fastapi import APIRouter
 
 from gulrah.alerts import deliveries, queries, service
 from gulrah.alerts.schemas import AlertCreate, AlertRead, IncomingAlert, OpenAlerts
-from gulrah.dependencies import CurrentUser, UnitOfWorkDep
+from gulrah.auth.sessions import authenticate_session
+from gulrah.context import AppContext
+from gulrah.database import Workload
+from gulrah.dependencies import ContextDep, CurrentUser, SessionId, UnitOfWorkDep
 
 router = APIRouter(prefix="/alerts", tags=["alerts"])
 
 
 @router.post("")
-async def raise_alert(body: AlertCreate, uow: UnitOfWorkDep, user: CurrentUser) -> AlertRead:
+async def raise_alert(body: AlertCreate, context: ContextDep, session_id: SessionId) -> AlertRead:
     """A new id while her alert is open returns that alert and notifies its recipients again."""
-    alert = await service.raise_alert(uow, user=user, body=body)
-    return await queries.build_alert_read(uow, alert=alert)
+    # A retry joins the request that it repeats. Otherwise, once the wait for a connection
+    # exceeds the phones' timeout, retries lengthen the queue and no phone gets an answer.
+    key = (session_id, body.id)
+    if key not in context.raise_tasks:
+        context.raise_tasks[key] = asyncio.create_task(store_alert(context, session_id, body))
+        context.raise_tasks[key].add_done_callback(lambda _task: context.raise_tasks.pop(key))
+    return await asyncio.shield(context.raise_tasks[key])
+
+
+async def store_alert(context: AppContext, session_id: UUID, body: AlertCreate) -> AlertRead:
+    async with context.begin(Workload.ALERT) as uow:
+        user = await authenticate_session(uow, session_id=session_id)
+        alert = await service.raise_alert(uow, user=user, body=body)
+        return await queries.build_alert_read(uow, alert=alert)
 
 
 @router.get("/open")

@@ -12,7 +12,7 @@ from gulrah.settings import load_settings
 
 
 def build_test_record(city: City, now: datetime) -> AuthorityRecord:
-    """A desk that ignores `type` still shows the name and the note."""
+    """An authority that ignores `type` still shows the name and the note."""
     return AuthorityRecord(
         id=uuid4(),
         type="alert.test",

@@ -67,7 +67,7 @@ class Dispatcher:
     async def start_due_attempts(self) -> int:
         """Start an attempt for each due notification, and return their count."""
         claims: list[tuple[Queue, Notification]] = []
-        async with self.context.begin(Workload.ALERT) as uow:
+        async with self.context.begin(Workload.DISPATCH) as uow:
             for queue in sorted(await list_due_queues(uow), key=QUEUES.index):
                 limit = MAX_ATTEMPTS_PER_QUEUE - len(self.tasks_by_queue[queue])
                 notifications = await claim_due_notifications(

@@ -21,7 +21,7 @@ async def get_liveness() -> dict[str, str]:
 @router.get("/ready")
 async def get_readiness(context: ContextDep) -> dict[str, str]:
     """503 while the database does not answer. Alerts do not need Redis, so it is not checked."""
-    # A backlog of other requests must not take a process that accepts alerts out of service.
-    async with asyncio.timeout(READINESS_TIMEOUT_S), context.begin(Workload.ALERT) as uow:
+    # A backlog of requests must not take a process that accepts alerts out of service.
+    async with asyncio.timeout(READINESS_TIMEOUT_S), context.begin(Workload.DISPATCH) as uow:
         await uow.session.execute(select(1))
     return {"status": "ok"}
