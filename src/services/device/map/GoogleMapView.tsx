@@ -22,6 +22,7 @@ export function GoogleMapView({
   minSpanM,
   padding: { top = 0, bottom = 0 } = {},
   isInteractive = true,
+  isMotionReduced = false,
   markers = [],
   polylines = [],
   circles = [],
@@ -38,7 +39,8 @@ export function GoogleMapView({
   const visibleHeight = height - top - bottom;
   // Android throws when it fits bounds into a map that has no visible area.
   const canFit = isReady && visibleHeight > 2 * FIT_MARGIN.vertical;
-  useCameraFit(mapRef, canFit && fitKeyAtGesture !== fitKey ? bounds : null, visibleHeight);
+  const followedBounds = canFit && fitKeyAtGesture !== fitKey ? bounds : null;
+  useCameraFit(mapRef, followedBounds, visibleHeight, isMotionReduced);
 
   return (
     <View

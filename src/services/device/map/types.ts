@@ -74,6 +74,8 @@ export interface MapViewProps {
   padding?: MapPadding;
   /** False makes the map a static picture that passes touches on. Defaults to true. */
   isInteractive?: boolean;
+  /** Makes the camera jump instead of glide. `MapCanvas` sets it from the phone's setting. */
+  isMotionReduced?: boolean;
   markers?: MapMarker[];
   polylines?: MapPolyline[];
   circles?: MapCircle[];

@@ -16,6 +16,7 @@ export function useCameraFit(
   mapRef: RefObject<MapView | null>,
   bounds: MapBounds | null,
   visibleHeight: number,
+  isMotionReduced: boolean,
 ): void {
   const appliedFitRef = useRef<string | null>(null);
 
@@ -30,7 +31,7 @@ export function useCameraFit(
     ];
     mapRef.current?.fitToCoordinates(corners, {
       edgePadding: EDGE_PADDING,
-      animated: previousFit !== null,
+      animated: previousFit !== null && !isMotionReduced,
     });
-  }, [mapRef, bounds, visibleHeight]);
+  }, [mapRef, bounds, visibleHeight, isMotionReduced]);
 }

@@ -104,6 +104,17 @@ describe('camera', () => {
     expect(mockFitToCoordinates).toHaveBeenCalledTimes(2);
   });
 
+  test.each([
+    [false, true],
+    [true, false],
+  ])('with isMotionReduced %s, follows with animated %s', (isMotionReduced, animated) => {
+    renderReadyMap({ isMotionReduced });
+
+    screen.rerender(createMap({ isMotionReduced, fitCoordinates: [KARSAZ] }));
+
+    expect(mockFitToCoordinates.mock.calls[1][1]).toMatchObject({ animated });
+  });
+
   test('stops following the coordinates after a gesture', () => {
     renderReadyMap();
     startCameraMove({ isGesture: true });
