@@ -1,7 +1,6 @@
 import type { Page } from '@playwright/test';
 
 import type { Language } from '@/i18n/language';
-import type { AppStatus } from '@/services/device/types';
 
 import type { OpenedLink } from '../../dev/fakes/linking';
 import type { DeviceState } from '../../dev/preview/types';
@@ -18,10 +17,6 @@ export async function restartApp(page: Page): Promise<void> {
 
 export function updateDevice(page: Page, changes: Partial<DeviceState>): Promise<void> {
   return page.evaluate((value) => window.preview.updateDeviceState(value), changes);
-}
-
-export function setAppStatus(page: Page, status: AppStatus): Promise<void> {
-  return page.evaluate((value) => window.preview.device.appState.setStatus(value), status);
 }
 
 export function setLanguage(page: Page, language: Language): Promise<void> {
