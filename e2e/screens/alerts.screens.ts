@@ -187,7 +187,9 @@ test('several incoming alerts', async ({ createRider, openApp }) => {
       plannedBus: { routeShortName: 'P2', headsign: 'Malir', vehicleLabel: null },
     }),
   ];
-  const page = await openApp(await createRider(), {
+  const amna = await createRider({ name: 'Amna' });
+  await amna.linkTo(await createRider({ name: LONG_NAME }), await createRider({ name: 'Hira' }));
+  const page = await openApp(amna, {
     async beforeLoad(newPage) {
       await replaceResponse(newPage, '**/v1/alerts/open', { own: null, incoming });
       for (const alert of incoming) {

@@ -20,7 +20,7 @@ test('Settings and its choices', async ({ settings: page }) => {
 
   await page.getByRole('button', { name: 'Share my location for' }).click();
   await captureScreen(page, 'settings/share-duration');
-  await page.getByRole('radio', { name: 'Until I turn it off' }).click();
+  await page.getByRole('radio', { name: 'Until off' }).click();
 
   await page.getByRole('button', { name: 'Language' }).click();
   await captureScreen(page, 'settings/language');

@@ -12,6 +12,7 @@ import { ReadinessRow } from '@/features/readiness/ReadinessRow';
 import { AccountRows } from '@/features/settings/AccountRows';
 import { ProfileCard } from '@/features/settings/ProfileCard';
 import { SelectRow } from '@/features/settings/SelectRow';
+import { listShareDurations } from '@/features/sharing/shareDurations';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useSettings } from '@/hooks/useSettings';
 import { LANGUAGE_NAMES, LANGUAGES } from '@/i18n/language';
@@ -24,11 +25,6 @@ export function SettingsScreen(): ReactElement {
   const { config } = useRuntime();
   const { isCountdownEnabled, shareDurationS, language, updateSettings, setLanguage } =
     useSettings();
-  const durationOptions = [
-    { value: 3600, label: t('settings.durations.oneHour') },
-    { value: 14_400, label: t('settings.durations.fourHours') },
-    { value: null, label: t('settings.durations.untilOff') },
-  ] as const;
 
   return (
     <Screen header={<ScreenHeader title={t('settings.title')} />}>
@@ -44,7 +40,7 @@ export function SettingsScreen(): ReactElement {
         <SelectRow
           icon="navigate-outline"
           title={t('settings.shareDuration')}
-          options={durationOptions}
+          options={listShareDurations(t)}
           value={shareDurationS}
           onChange={(durationS) => updateSettings({ shareDurationS: durationS })}
         />

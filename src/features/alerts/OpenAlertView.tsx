@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import { EmergencyCallButton } from '@/components/layout/EmergencyCallButton';
 import { Screen } from '@/components/layout/Screen';
@@ -36,12 +35,10 @@ import { useEmergencyNumber } from '@/hooks/useEmergencyNumber';
 import { useExternalApps } from '@/hooks/useExternalApps';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useIncomingAlerts } from '@/hooks/useIncomingAlerts';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { useServerNow } from '@/hooks/useServerNow';
 import { useSession } from '@/hooks/useSession';
 import type { OwnAlertView } from '@/services/alerts/alertView';
-
-/** On a shorter screen, a map above the recipients would push them all out of view. */
-const MIN_HEIGHT_FOR_LEADING_MAP = 700;
 
 interface OpenAlertViewProps {
   alert: OwnAlertView;
@@ -59,7 +56,7 @@ export function OpenAlertView({ alert, onResolve }: OpenAlertViewProps): ReactEl
   const city = useCurrentCity();
   const { data: contacts } = useAcceptedContacts();
   const { data: incomingAlerts = [] } = useIncomingAlerts();
-  const isShortScreen = useWindowDimensions().height < MIN_HEIGHT_FOR_LEADING_MAP;
+  const isShortScreen = useIsShortScreen();
   const hasLargeText = useHasLargeText();
   const textLocation = useCurrentLocation() ?? alert.location;
 
@@ -82,6 +79,7 @@ export function OpenAlertView({ alert, onResolve }: OpenAlertViewProps): ReactEl
   const locationCard = (isSent || !alert.location) && (
     <AlertLocationCard location={alert.location} />
   );
+  // On a short screen, a map above the recipients would push them all out of view.
   const isLocationFirst = !isShortScreen || !alert.location;
 
   const helpButtons = (

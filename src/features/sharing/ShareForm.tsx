@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { LocationAccessState } from '@/features/location/LocationAccessState';
 import { ContactChoices } from '@/features/sharing/ContactChoices';
 import type { AcceptedContact } from '@/features/sharing/useAcceptedContacts';
+import { listShareDurations } from '@/features/sharing/shareDurations';
 import { useOutgoingShares } from '@/hooks/useOutgoingShares';
 import { useSettings } from '@/hooks/useSettings';
 
@@ -26,11 +27,6 @@ export function ShareForm({ contacts, onStarted }: ShareFormProps): ReactElement
   );
   const [isSubmitted, setIsSubmitted] = useState(false);
   const viewers = contacts.filter(({ userId }) => selectedIds.includes(userId));
-  const durationOptions = [
-    { value: 3600, label: t('sharing.sheet.durations.oneHour') },
-    { value: 14_400, label: t('sharing.sheet.durations.fourHours') },
-    { value: null, label: t('sharing.sheet.durations.untilOff') },
-  ] as const;
 
   function submitForm(): void {
     setIsSubmitted(true);
@@ -51,7 +47,7 @@ export function ShareForm({ contacts, onStarted }: ShareFormProps): ReactElement
       </Text>
       <SegmentedControl
         label={t('sharing.sheet.durationLabel')}
-        options={durationOptions}
+        options={listShareDurations(t)}
         value={durationS}
         onChange={setDurationS}
       />

@@ -4,7 +4,6 @@ export const settings = {
   countdownOn: '5 seconds to cancel',
   countdownOff: 'Alerts go out at once',
   shareDuration: 'Share my location for',
-  durations: { oneHour: '1 hour', fourHours: '4 hours', untilOff: 'Until I turn it off' },
   language: 'Language',
   version: 'Gulrah {{version}}',
   profile: {

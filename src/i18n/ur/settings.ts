@@ -7,7 +7,6 @@ export const settings: Translation<typeof english> = {
   countdownOn: 'منسوخ کرنے کے لیے 5 سیکنڈ',
   countdownOff: 'الرٹ فوراً چلا جاتا ہے',
   shareDuration: 'لوکیشن شیئر کرنے کی مدت',
-  durations: { oneHour: '1 گھنٹہ', fourHours: '4 گھنٹے', untilOff: 'جب تک بند نہ کروں' },
   language: 'زبان',
   version: 'گل راہ {{version}}',
   profile: {
