@@ -27,5 +27,6 @@ module.exports = {
   projects: [createProject('ios'), createProject('android')],
   testTimeout: 30_000,
   collectCoverageFrom: ['src/**/*.{ts,tsx}', '!**/__tests__/**', '!src/services/api/schema.ts'],
+  coverageThreshold: { global: { lines: 90 } },
   coverageReporters: ['text-summary', 'html'],
 };
