@@ -136,3 +136,31 @@ test('a stop that has left the timetable says so', async () => {
 
   expect(screen.getByText('No longer in the timetable')).toBeOnTheScreen();
 });
+
+test('offline, a late last bus is not reported as gone', async () => {
+  const { device } = await openNurseryStop(({ api }) => {
+    // The saved schedule's last departure is at 9:45 pm; this is 9:50 pm.
+    api.clockOffsetMs = 230 * MINUTE_MS;
+    const scheduledEpoch = inMinutes(225) / 1000;
+    api.data.transit.arrivals[NURSERY.id] = [
+      createLiveArrival(inMinutes(242), inMinutes(230), { scheduledEpoch }),
+    ];
+  });
+  await runAndSettle(() => device.network.setConnected(false));
+
+  jest.setSystemTime(Date.now() + 3 * MINUTE_MS);
+  await advanceTime(SECOND_MS);
+
+  expect(screen.queryByText('No more buses today')).not.toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: "You're offline" })).toBeOnTheScreen();
+});
+
+test('it stays in its city when she moves to another', async () => {
+  const { api, device } = await openNurseryStop();
+
+  await runAndSettle(() => device.location.setPosition({ lat: 25.4, lng: 68.3, accuracyM: 10 }));
+  await advanceTime(5 * SECOND_MS);
+
+  expect(api.requests.map(({ url }) => url)).toContain('/v1/cities/hyderabad/stops');
+  expect(api.socket.messages.at(-1).payload).toEqual({ cityId: 'karachi', stopId: NURSERY.id });
+});

@@ -22,11 +22,12 @@ export interface CityNetworkQuery {
   refetch(): unknown;
 }
 
-/** The stops and routes of the city that she is in, which the phone keeps for offline use. */
-export function useCityNetwork(): CityNetworkQuery {
+/** The stops and routes of `cityId`, by default her current city. They are saved on the phone. */
+export function useCityNetwork(cityId?: string): CityNetworkQuery {
   const { api, queryClient } = useRuntime();
   const citiesQuery = useCities();
-  const city = useCurrentCity();
+  const currentCity = useCurrentCity();
+  const city = cityId ? citiesQuery.data?.find(({ id }) => id === cityId) : currentCity;
   const queryKey = queryKeys.stops(city?.id ?? '');
   const stopsQuery = useQuery({
     queryKey,

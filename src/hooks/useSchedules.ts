@@ -1,6 +1,7 @@
 import { queryOptions, useQueries, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import type { Runtime } from '@/app/runtime';
+import { isScheduleExpired } from '@/lib/isScheduleExpired';
 import { queryKeys } from '@/lib/queryKeys';
 import type { Revalidated } from '@/services/api/client';
 import { getRouteSchedule, type RouteSchedule } from '@/services/api/transit';
@@ -16,7 +17,7 @@ function createScheduleOptions(runtime: Runtime, cityId: string, routeId: string
   const { api, clock, queryClient } = runtime;
   const queryKey = queryKeys.schedule(cityId, routeId);
   const isExpired = (saved: SavedSchedule | undefined): boolean =>
-    saved !== undefined && clock.getServerNow() >= saved.data.dayEndEpoch * 1000;
+    saved !== undefined && isScheduleExpired(saved.data, clock.getServerNow());
 
   return queryOptions({
     queryKey,

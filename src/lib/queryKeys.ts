@@ -12,7 +12,6 @@ export const queryKeys = {
   incomingAlert: (alertId: string) => ['incomingAlerts', 'detail', alertId] as const,
   openCheckIns: ['openCheckIns'],
   stops: (cityId: string) => ['stops', cityId] as const,
-  routes: (cityId: string) => ['routes', cityId] as const,
   schedule: (cityId: string, ...parts: KeyPart[]) => ['schedule', cityId, ...parts] as const,
   arrivals: (cityId: string, ...parts: KeyPart[]) => ['arrivals', cityId, ...parts] as const,
   trip: (cityId: string, ...parts: KeyPart[]) => ['trip', cityId, ...parts] as const,

@@ -20,10 +20,10 @@ export type RootStackParamList = {
   AlertConfirm: AlertParams;
   AlertActive: AlertParams;
   IncomingAlert: { alertId: string };
-  StopDetail: { stopId: string };
-  Schedule: { routeId?: string; stopId?: string; destination?: string } | undefined;
-  StopSchedule: { routeId: string; directionId: string; stopId: string };
-  StartTrip: { stopId: string };
+  StopDetail: { cityId: string; stopId: string };
+  Schedule: { cityId: string; routeId?: string; stopId?: string; destination?: string };
+  StopSchedule: { cityId: string; routeId: string; directionId: string; stopId: string };
+  StartTrip: { cityId: string; stopId: string };
   TripPrompt: undefined;
   AddContact: undefined;
   ContactMap: { userId: string };

@@ -9,13 +9,13 @@ import { NetworkView } from '@/features/buses/NetworkView';
 import { HomeMap } from '@/features/home/HomeMap';
 import { HomeStopList } from '@/features/home/HomeStopList';
 import { useHomeStops } from '@/features/home/useHomeStops';
-import { useIsShortScreen } from '@/features/home/useIsShortScreen';
 import { ReadinessPrompt } from '@/features/readiness/ReadinessPrompt';
 import { HomeHeader } from '@/features/sharing/HomeHeader';
 import { TripHeader } from '@/features/trips/TripHeader';
 import { WatchedTripNotices } from '@/features/trips/WatchedTripNotices';
 import { useCityNetwork } from '@/hooks/useCityNetwork';
 import { useCurrentPosition } from '@/hooks/useCurrentPosition';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { useOwnCheckIn } from '@/hooks/useOwnCheckIn';
 import { spacing } from '@/theme/metrics';
 

@@ -8,10 +8,10 @@ import type { ScreenProps } from '@/navigation/routes';
 export function ScheduleScreen({ route }: ScreenProps<'Schedule'>): ReactElement {
   const { t } = useTranslation();
   return (
-    <NetworkScreen title={t('buses.schedule.title')}>
+    <NetworkScreen cityId={route.params.cityId} title={t('buses.schedule.title')}>
       {(network) =>
         network.routes.length > 0 ? (
-          <RouteScheduleView key={network.city.id} network={network} {...route.params} />
+          <RouteScheduleView network={network} {...route.params} />
         ) : undefined
       }
     </NetworkScreen>

@@ -9,6 +9,7 @@ import { QueryView } from '@/components/ui/QueryView';
 import { NetworkScreen } from '@/features/buses/NetworkScreen';
 import { useBusText } from '@/features/buses/useBusText';
 import { useStopForecast } from '@/features/buses/useStopForecast';
+import { NoContactsState } from '@/features/sharing/NoContactsState';
 import { useAcceptedContacts } from '@/features/sharing/useAcceptedContacts';
 import { BusChoices } from '@/features/trips/BusChoices';
 import { TripForm } from '@/features/trips/TripForm';
@@ -23,7 +24,7 @@ const TICK_INTERVAL_MS = 5_000;
 export function StartTripScreen({ route }: ScreenProps<'StartTrip'>): ReactElement {
   const { t } = useTranslation();
   return (
-    <NetworkScreen title={t('trips.title')}>
+    <NetworkScreen cityId={route.params.cityId} title={t('trips.title')}>
       {(network) => {
         const stop = network.stops.find(({ id }) => id === route.params.stopId);
         return stop && <StartTrip network={network} stop={stop} />;
@@ -75,14 +76,9 @@ function StartTrip({ network, stop }: { network: CityNetwork; stop: Stop }): Rea
       <QueryView
         query={contactsQuery}
         empty={
-          <EmptyState
-            icon="people-outline"
-            title={t('contacts.emptyTitle')}
+          <NoContactsState
             message={t('trips.start.noContacts')}
-            action={{
-              label: t('contacts.addByPhone'),
-              onPress: () => navigation.navigate('AddContact'),
-            }}
+            onAddContact={() => navigation.navigate('AddContact')}
           />
         }
       >

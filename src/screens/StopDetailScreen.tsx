@@ -26,7 +26,7 @@ import type { Stop } from '@/services/api/transit';
 export function StopDetailScreen({ route }: ScreenProps<'StopDetail'>): ReactElement {
   const { t } = useTranslation();
   return (
-    <NetworkScreen title={t('buses.stop.title')}>
+    <NetworkScreen cityId={route.params.cityId} title={t('buses.stop.title')}>
       {(network) => {
         const stop = network.stops.find(({ id }) => id === route.params.stopId);
         return stop && <StopDetail network={network} stop={stop} />;
@@ -57,13 +57,14 @@ function StopDetail({ network, stop }: { network: CityNetwork; stop: Stop }): Re
         label={t('buses.stop.schedule')}
         onPress={() =>
           navigation.navigate('Schedule', {
+            cityId: city.id,
             stopId: stop.id,
             routeId: buses[0]?.routeId,
             destination: buses[0]?.destination,
           })
         }
       />
-      <WatchTripButton stopId={stop.id} hasBuses={buses.length > 0} />
+      <WatchTripButton cityId={city.id} stopId={stop.id} hasBuses={buses.length > 0} />
     </ButtonRow>
   );
 

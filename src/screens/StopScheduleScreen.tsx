@@ -31,10 +31,10 @@ export function StopScheduleScreen({
 }: ScreenProps<'StopSchedule'>): ReactElement {
   const { t } = useTranslation();
   return (
-    <NetworkScreen title={t('buses.schedule.title')}>
-      {({ city, routes }) => {
+    <NetworkScreen cityId={params.cityId} title={t('buses.schedule.title')}>
+      {({ routes }) => {
         const route = routes.find(({ id }) => id === params.routeId);
-        return route && <StopSchedule {...params} cityId={city.id} route={route} />;
+        return route && <StopSchedule {...params} route={route} />;
       }}
     </NetworkScreen>
   );

@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import { formatAge, formatDistance, formatTime } from '@/lib/format';
+import { getStopName } from '@/lib/stopName';
 import type { IncomingAlert } from '@/services/api/types';
 
 /** "6:41 pm · location 8 s ago". */
@@ -22,7 +23,7 @@ export function formatNearestStop(
   if (!stop) return t('alerts.incoming.herLocation');
   return t('alerts.incoming.nearStop', {
     distance: formatDistance(t, stop.distanceM),
-    stopName: stop.nameTranslations[language] ?? stop.name,
+    stopName: getStopName(stop, language),
   });
 }
 

@@ -9,6 +9,8 @@ import { useCityNetwork, type CityNetwork } from '@/hooks/useCityNetwork';
 import { NetworkView } from './NetworkView';
 
 interface NetworkScreenProps {
+  /** From the route's params: ids are unique only within a city, and she may move to another. */
+  cityId: string;
   /** The title of the loading, error and not-found states. */
   title: string;
   /** Returns the whole screen, or nothing when its stop or route has left the timetable. */
@@ -16,9 +18,9 @@ interface NetworkScreenProps {
 }
 
 /** A screen about one stop or route, which has nothing to show without the stop list. */
-export function NetworkScreen({ title, children }: NetworkScreenProps): ReactElement {
+export function NetworkScreen({ cityId, title, children }: NetworkScreenProps): ReactElement {
   const { t } = useTranslation();
-  const query = useCityNetwork();
+  const query = useCityNetwork(cityId);
   const content = query.data && children(query.data);
   if (content) return content;
 

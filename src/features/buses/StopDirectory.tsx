@@ -36,7 +36,7 @@ export function StopDirectory({ network }: { network: CityNetwork }): ReactEleme
             <Row
               icon="calendar-outline"
               title={t('buses.schedules')}
-              onPress={() => navigation.navigate('Schedule')}
+              onPress={() => navigation.navigate('Schedule', { cityId: network.city.id })}
             />
           </RowGroup>
           {recentStops.length > 0 && (

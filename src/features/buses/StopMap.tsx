@@ -1,14 +1,15 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { RecenterableMap } from '@/components/layout/RecenterableMap';
 import type { Coordinates } from '@/lib/geo';
 import type { Stop, TripDetail } from '@/services/api/transit';
 
-import { BusMapArea } from './BusMapArea';
 import {
   createBusMarker,
   createRouteLines,
   createStopMarker,
+  MIN_MAP_SPAN_M,
   shortenRouteName,
 } from './mapOverlays';
 import { useBusText } from './useBusText';
@@ -49,7 +50,9 @@ export const StopMap = memo(function StopMap({
   }
 
   return (
-    <BusMapArea
+    <RecenterableMap
+      recenterLabel={t('buses.map.recenter')}
+      minSpanM={MIN_MAP_SPAN_M}
       accessibilityLabel={t('buses.map.stopLabel', { stop: name })}
       fitCoordinates={[stop, busPosition ?? stop].map(({ lat, lng }) => ({ lat, lng }))}
       markers={markers}

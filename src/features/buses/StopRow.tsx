@@ -39,7 +39,9 @@ export function StopRow({
       title={getName(stop)}
       subtitle={direction ? `${direction}\n${details}` : details}
       trailing={trailing}
-      onPress={() => navigation.navigate('StopDetail', { stopId: stop.id })}
+      onPress={() =>
+        navigation.navigate('StopDetail', { cityId: network.city.id, stopId: stop.id })
+      }
     />
   );
 }

@@ -1,4 +1,5 @@
 import type { Coordinates } from '@/lib/geo';
+import { isScheduleExpired } from '@/lib/isScheduleExpired';
 import type { Arrival, Route, RouteSchedule, Stop, StopArrivals } from '@/services/api/transit';
 
 const MAX_DATA_AGE_MS = 120_000;
@@ -46,13 +47,17 @@ function sortByEta(buses: UpcomingBus[]): UpcomingBus[] {
   return buses.sort((first, second) => first.etaMs - second.etaMs);
 }
 
+function isStillExpected({ etaEpoch }: Arrival, nowMs: number): boolean {
+  return etaEpoch * 1000 + DUE_GRACE_MS >= nowMs;
+}
+
 /** Returns null for a bus that has left, by its last prediction or by the time that it shows. */
 function toUpcomingBus(arrival: Arrival, nowMs: number): UpcomingBus | null {
   const { tripId, tripStartEpoch, stopSequence, observedEpoch, vehiclePosition } = arrival;
   const hasFreshData = observedEpoch !== null && isFresh(observedEpoch, nowMs);
   const predictedMs = arrival.etaEpoch * 1000;
   const scheduledMs = arrival.scheduledEpoch * 1000;
-  if (predictedMs + DUE_GRACE_MS < nowMs || (!hasFreshData && scheduledMs < nowMs)) return null;
+  if (!isStillExpected(arrival, nowMs) || (!hasFreshData && scheduledMs < nowMs)) return null;
 
   return {
     key: `${tripId}/${tripStartEpoch}/${stopSequence}`,
@@ -75,6 +80,11 @@ export function getArrivalsForecast(result: StopArrivals, nowMs: number): StopFo
   return { buses, hasServiceToday: result.hasServiceToday };
 }
 
+/** Whether a bus was last predicted for later than now, even if it has no time left to show. */
+export function hasExpectedBus(result: StopArrivals | undefined, nowMs: number): boolean {
+  return result?.arrivals.some((arrival) => isStillExpected(arrival, nowMs)) ?? false;
+}
+
 /** Returns null unless today's schedule is saved for every route, since any may come first. */
 export function getSavedScheduleForecast(
   stop: Stop,
@@ -87,7 +97,7 @@ export function getSavedScheduleForecast(
 
   for (const route of routes.filter(({ id }) => stop.routeIds.includes(id))) {
     const schedule = getSchedule(route.id);
-    if (!schedule || nowMs >= schedule.dayEndEpoch * 1000) return null;
+    if (!schedule || isScheduleExpired(schedule, nowMs)) return null;
 
     for (const { id, destination, destinationTranslations, stops } of schedule.directions) {
       const offsetsS = stops.find(({ stopId }) => stopId === stop.id)?.departureOffsetsS ?? [];

@@ -3,6 +3,7 @@ import type { TripDetail } from '@/services/api/transit';
 import type { MapMarker, MapPolyline } from '@/services/device/map/types';
 import { colors, foregroundColors } from '@/theme/colors';
 
+export const MIN_MAP_SPAN_M = 900;
 const MAX_PILL_NAME_LENGTH = 10;
 
 export function createRouteLines(trip: TripDetail | undefined): MapPolyline[] {

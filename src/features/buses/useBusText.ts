@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useLanguage } from '@/hooks/useLanguage';
 import { formatTime } from '@/lib/format';
+import { getStopName, type NamedStop } from '@/lib/stopName';
 import type { Stop, StopList } from '@/services/api/transit';
 import type { City } from '@/services/api/types';
 
@@ -11,11 +12,10 @@ import { getStopDirection } from './stopDirection';
 const MAX_COUNTDOWN_MINUTES = 59;
 const MAX_ROUTE_NAME_COUNT = 3;
 
-type Named = Pick<Stop, 'name' | 'nameTranslations'>;
 type Directed = Pick<Stop, 'destination' | 'destinationTranslations'>;
 
 interface BusText {
-  getName(stop: Named): string;
+  getName(stop: NamedStop): string;
   getDestination(item: Directed): string;
   /** "to Tower". */
   formatDestination(item: Directed): string;
@@ -42,7 +42,7 @@ export function useBusText(): BusText {
     t('buses.toDestination', { destination: getDestination(item) });
 
   return {
-    getName: (stop) => stop.nameTranslations[language] ?? stop.name,
+    getName: (stop) => getStopName(stop, language),
     getDestination,
     formatDestination,
     formatDirection(stop, { stops }, nextBus) {

@@ -2,12 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BusMapArea } from '@/features/buses/BusMapArea';
+import { RecenterableMap } from '@/components/layout/RecenterableMap';
 import {
   createBusMarker,
   createRouteLines,
   createStopMarker,
   getStopMarkerId,
+  MIN_MAP_SPAN_M,
   shortenRouteName,
 } from '@/features/buses/mapOverlays';
 import { listNearbyStops } from '@/features/buses/nearbyStops';
@@ -40,9 +41,10 @@ export function HomeMap({ network, position, homeStops }: HomeMapProps): ReactEl
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { getName } = useBusText();
+  const cityId = network?.city.id ?? '';
   const [nearestRow] = homeStops.rows;
   const nextBus = nearestRow?.forecast?.buses[0];
-  const { data: trip } = useTripDetail(network?.city.id ?? '', nextBus?.run);
+  const { data: trip } = useTripDetail(cityId, nextBus?.run);
   const centralStops = useMemo(() => (network ? listCentralStops(network) : []), [network]);
 
   const stops = position ? homeStops.nearbyStops : centralStops;
@@ -64,12 +66,14 @@ export function HomeMap({ network, position, homeStops }: HomeMapProps): ReactEl
 
   function openStop(markerId: string): void {
     const stop = stops.find(({ id }) => getStopMarkerId(id) === markerId);
-    if (stop) navigation.navigate('StopDetail', { stopId: stop.id });
+    if (stop) navigation.navigate('StopDetail', { cityId, stopId: stop.id });
   }
 
   const fitTargets = position ? [position, ...homeStops.rows.map(({ stop }) => stop)] : stops;
   return (
-    <BusMapArea
+    <RecenterableMap
+      recenterLabel={t('buses.map.recenter')}
+      minSpanM={MIN_MAP_SPAN_M}
       isUnderStatusHeader
       accessibilityLabel={t('home.mapLabel')}
       fitCoordinates={fitTargets.map(({ lat, lng }) => ({ lat, lng }))}

@@ -63,7 +63,7 @@ export function HomeStopList({ city, position, homeStops }: HomeStopListProps): 
                 nowMs={nowMs}
               />
             }
-            onPress={() => navigation.navigate('StopDetail', { stopId: stop.id })}
+            onPress={() => navigation.navigate('StopDetail', { cityId: city.id, stopId: stop.id })}
           />
         );
       })}

@@ -5,12 +5,11 @@ import { listNearbyStops } from '@/features/buses/nearbyStops';
 import { useForecastReader } from '@/features/buses/useForecastReader';
 import { useArrivals } from '@/hooks/useArrivals';
 import type { CityNetwork } from '@/hooks/useCityNetwork';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { useSchedulePrefetch } from '@/hooks/useSchedules';
 import { useServerNow } from '@/hooks/useServerNow';
 import type { Coordinates } from '@/lib/geo';
 import type { Stop } from '@/services/api/transit';
-
-import { useIsShortScreen } from './useIsShortScreen';
 
 const TICK_INTERVAL_MS = 5_000;
 /** More schedules than this could push one that she opened out of the phone's storage. */

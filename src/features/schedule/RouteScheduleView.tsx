@@ -10,9 +10,9 @@ import { useBottomInset } from '@/hooks/useBottomInset';
 import type { CityNetwork } from '@/hooks/useCityNetwork';
 import { useRouteSchedule, useSavedScheduleReader } from '@/hooks/useSchedules';
 import { useServerNow } from '@/hooks/useServerNow';
+import { isScheduleExpired } from '@/lib/isScheduleExpired';
 import { spacing } from '@/theme/metrics';
 
-import { isScheduleExpired } from './departures';
 import { DirectionPicker } from './DirectionPicker';
 import { RoutePicker } from './RoutePicker';
 import { ScheduleAgeNotice } from './ScheduleAgeNotice';
@@ -104,9 +104,10 @@ export function RouteScheduleView({
               schedule={schedule}
               stop={stop}
               nowMs={nowMs}
-              isHerStop={stop.stopId === stopId}
+              isSelectedStop={stop.stopId === stopId}
               onOpenAllDay={() =>
                 navigation.navigate('StopSchedule', {
+                  cityId: network.city.id,
                   routeId,
                   directionId: direction.id,
                   stopId: stop.stopId,

@@ -5,8 +5,9 @@ import { Notice } from '@/components/ui/Notice';
 import { useConnectionStatus } from '@/hooks/useConnectionStatus';
 import type { SavedSchedule } from '@/hooks/useSchedules';
 import { formatDate, formatTime } from '@/lib/format';
+import { isScheduleExpired } from '@/lib/isScheduleExpired';
 
-import { getUtcOffsetS, isScheduleExpired } from './departures';
+import { getUtcOffsetS } from './departures';
 
 interface ScheduleAgeNoticeProps {
   saved: SavedSchedule;

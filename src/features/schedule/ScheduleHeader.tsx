@@ -2,10 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { isScheduleExpired } from '@/lib/isScheduleExpired';
 import type { RouteSchedule } from '@/services/api/transit';
 import type { City } from '@/services/api/types';
-
-import { isScheduleExpired } from './departures';
 
 interface ScheduleHeaderProps {
   schedule: RouteSchedule | undefined;

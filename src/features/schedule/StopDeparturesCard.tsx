@@ -21,7 +21,7 @@ interface StopDeparturesCardProps {
   schedule: RouteSchedule;
   stop: ScheduleStop;
   nowMs: number;
-  isHerStop: boolean;
+  isSelectedStop: boolean;
   onOpenAllDay: () => void;
 }
 
@@ -30,7 +30,7 @@ export function StopDeparturesCard({
   schedule,
   stop,
   nowMs,
-  isHerStop,
+  isSelectedStop,
   onOpenAllDay,
 }: StopDeparturesCardProps): ReactElement {
   const { t } = useTranslation();
@@ -47,7 +47,7 @@ export function StopDeparturesCard({
         style={styles.header}
       >
         <View style={styles.titles}>
-          {isHerStop && (
+          {isSelectedStop && (
             <Text variant="caption" weight="medium" color="brandStrong">
               {t('buses.schedule.yourStop')}
             </Text>

@@ -1,4 +1,5 @@
 import { formatTime } from '@/lib/format';
+import { isScheduleExpired } from '@/lib/isScheduleExpired';
 import type { RouteSchedule, ScheduleStop } from '@/services/api/transit';
 
 const SECONDS_PER_DAY = 86_400;
@@ -8,11 +9,6 @@ export interface Departure {
   /** The city's clock time. */
   text: string;
   state: 'past' | 'next' | 'later';
-}
-
-/** Whether the schedule's date is over. Its departures after midnight may still be ahead. */
-export function isScheduleExpired(schedule: RouteSchedule, nowMs: number): boolean {
-  return nowMs >= schedule.dayEndEpoch * 1000;
 }
 
 /** The city's UTC offset at `timeMs`, also on a day when its clocks change. */

@@ -1,10 +1,7 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConnectionChip } from '@/components/layout/ConnectionChip';
-import { MapArea } from '@/components/layout/MapArea';
-import { MapCanvas } from '@/components/MapCanvas';
-import { IconButton } from '@/components/ui/IconButton';
+import { RecenterableMap } from '@/components/layout/RecenterableMap';
 import { formatInitial } from '@/lib/format';
 import type { LocationPoint } from '@/services/api/types';
 import { colors, foregroundColors } from '@/theme/colors';
@@ -29,42 +26,29 @@ export function ContactPointMap({
   isAlert = false,
 }: ContactPointMapProps): ReactElement {
   const { t } = useTranslation();
-  const [recenterCount, setRecenterCount] = useState(0);
   const coordinates = { lat: point.lat, lng: point.lng };
   const freshColor = isAlert ? colors.danger.main : colors.brand[500];
   const color = isStale ? colors.map.stale : freshColor;
 
   return (
-    <MapArea
+    <RecenterableMap
       isUnderStatusHeader={isAlert}
-      top={<ConnectionChip />}
-      controls={
-        <IconButton
-          isFloating
-          icon="locate"
-          label={t('sharing.map.recenter')}
-          onPress={() => setRecenterCount(recenterCount + 1)}
-        />
-      }
-    >
-      <MapCanvas
-        accessibilityLabel={t('sharing.map.label', { name })}
-        fitCoordinates={[coordinates]}
-        fitKey={recenterCount}
-        minSpanM={Math.max(MIN_SPAN_M, point.accuracyM * SPAN_PER_RADIUS)}
-        circles={[{ id: 'accuracy', center: coordinates, radiusM: point.accuracyM, color }]}
-        markers={[
-          {
-            id: 'contact',
-            kind: 'contact',
-            coordinates,
-            text: formatInitial(name),
-            textColor: foregroundColors.inverse,
-            backgroundColor: color,
-            accessibilityLabel: name,
-          },
-        ]}
-      />
-    </MapArea>
+      recenterLabel={t('sharing.map.recenter')}
+      accessibilityLabel={t('sharing.map.label', { name })}
+      fitCoordinates={[coordinates]}
+      minSpanM={Math.max(MIN_SPAN_M, point.accuracyM * SPAN_PER_RADIUS)}
+      circles={[{ id: 'accuracy', center: coordinates, radiusM: point.accuracyM, color }]}
+      markers={[
+        {
+          id: 'contact',
+          kind: 'contact',
+          coordinates,
+          text: formatInitial(name),
+          textColor: foregroundColors.inverse,
+          backgroundColor: color,
+          accessibilityLabel: name,
+        },
+      ]}
+    />
   );
 }

@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryView } from '@/components/ui/QueryView';
 import { Sheet } from '@/components/ui/Sheet';
 import { BackgroundDisclosureContent } from '@/features/sharing/BackgroundDisclosureContent';
+import { NoContactsState } from '@/features/sharing/NoContactsState';
 import { ShareForm } from '@/features/sharing/ShareForm';
 import { useAcceptedContacts } from '@/features/sharing/useAcceptedContacts';
 import { useBackgroundDisclosure } from '@/features/sharing/useBackgroundDisclosure';
@@ -40,11 +40,9 @@ export function ShareSheet({ isOpen, onClose }: ShareSheetProps): ReactElement |
       <QueryView
         query={contactsQuery}
         empty={
-          <EmptyState
-            icon="people-outline"
-            title={t('contacts.emptyTitle')}
+          <NoContactsState
             message={t('sharing.sheet.emptyMessage')}
-            action={{ label: t('contacts.addByPhone'), onPress: openAddContact }}
+            onAddContact={openAddContact}
           />
         }
       >

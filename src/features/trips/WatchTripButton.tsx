@@ -6,12 +6,13 @@ import { Button } from '@/components/ui/Button';
 import { useOwnCheckIn } from '@/hooks/useOwnCheckIn';
 
 interface WatchTripButtonProps {
+  cityId: string;
   stopId: string;
   hasBuses: boolean;
 }
 
 /** She has one trip at a time, so during one this leads to it on Home. */
-export function WatchTripButton({ stopId, hasBuses }: WatchTripButtonProps): ReactElement {
+export function WatchTripButton({ cityId, stopId, hasBuses }: WatchTripButtonProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
@@ -25,7 +26,7 @@ export function WatchTripButton({ stopId, hasBuses }: WatchTripButtonProps): Rea
     <Button
       label={t('trips.title')}
       isDisabled={!hasBuses}
-      onPress={() => navigation.navigate('StartTrip', { stopId })}
+      onPress={() => navigation.navigate('StartTrip', { cityId, stopId })}
     />
   );
 }

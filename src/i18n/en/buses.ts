@@ -45,7 +45,7 @@ export const buses = {
   noMoreBuses: {
     title: 'No more buses today',
     short: 'No more buses today',
-    message: 'The last bus has left this stop.',
+    message: 'The last bus was due earlier. It may be running late.',
   },
   map: {
     recenter: 'Recenter the map',

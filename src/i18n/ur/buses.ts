@@ -49,7 +49,7 @@ export const buses: Translation<typeof english> = {
   noMoreBuses: {
     title: 'آج مزید کوئی بس نہیں',
     short: 'آج مزید بس نہیں',
-    message: 'اس اسٹاپ سے آخری بس جا چکی ہے۔',
+    message: 'آخری بس کا وقت گزر چکا ہے۔ ہو سکتا ہے وہ لیٹ ہو۔',
   },
   map: {
     recenter: 'نقشہ واپس درمیان میں لائیں',

@@ -20,7 +20,7 @@ const ACCOUNT_GROUP: CacheGroup = {
   maxSizeBytes: 200_000,
 };
 const TRANSIT_GROUPS: CacheGroup[] = [
-  { storageKey: 'gulrah/cache/stops', keyPrefixes: ['stops', 'routes'], maxSizeBytes: 1_800_000 },
+  { storageKey: 'gulrah/cache/stops', keyPrefixes: ['stops'], maxSizeBytes: 1_800_000 },
   { storageKey: 'gulrah/cache/schedules', keyPrefixes: ['schedule'], maxSizeBytes: 1_500_000 },
 ];
 const CACHE_GROUPS = [ACCOUNT_GROUP, ...TRANSIT_GROUPS];

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ConnectionChip } from '@/components/layout/ConnectionChip';
 import { MapArea } from '@/components/layout/MapArea';
@@ -8,15 +7,17 @@ import { IconButton } from '@/components/ui/IconButton';
 import type { MapViewProps } from '@/services/device/map/types';
 import { radius } from '@/theme/metrics';
 
-const MIN_SPAN_M = 900;
-
-interface BusMapAreaProps extends Omit<MapViewProps, 'fitKey' | 'padding' | 'minSpanM'> {
+interface RecenterableMapProps extends Omit<MapViewProps, 'fitKey' | 'padding'> {
+  recenterLabel: string;
   isUnderStatusHeader?: boolean;
 }
 
-/** A map with the connection chip and a button that undoes her panning and zooming. */
-export function BusMapArea({ isUnderStatusHeader, ...mapProps }: BusMapAreaProps): ReactElement {
-  const { t } = useTranslation();
+/** A MapArea with the connection chip and a button that undoes her panning and zooming. */
+export function RecenterableMap({
+  recenterLabel,
+  isUnderStatusHeader,
+  ...mapProps
+}: RecenterableMapProps): ReactElement {
   const [recenterCount, setRecenterCount] = useState(0);
 
   return (
@@ -27,7 +28,7 @@ export function BusMapArea({ isUnderStatusHeader, ...mapProps }: BusMapAreaProps
         <IconButton
           isFloating
           icon="locate"
-          label={t('buses.map.recenter')}
+          label={recenterLabel}
           onPress={() => setRecenterCount(recenterCount + 1)}
         />
       }
@@ -35,7 +36,6 @@ export function BusMapArea({ isUnderStatusHeader, ...mapProps }: BusMapAreaProps
       <MapCanvas
         {...mapProps}
         fitKey={recenterCount}
-        minSpanM={MIN_SPAN_M}
         padding={{ top: isUnderStatusHeader ? radius.header : 0, bottom: radius.sheet }}
       />
     </MapArea>
