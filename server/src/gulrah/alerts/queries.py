@@ -26,6 +26,22 @@ from gulrah.users.models import User
 SELECT_OPEN_ALERT = select(Alert).where(
     Alert.user_id == bindparam("user_id"), Alert.resolved_at.is_(None)
 )
+SELECT_NAMED_DELIVERIES = (
+    select(AlertDelivery, func.coalesce(User.display_name, User.phone, City.name).label("name"))
+    .outerjoin(User, User.id == AlertDelivery.contact_user_id)
+    .outerjoin(City, City.id == AlertDelivery.city_id)
+    .where(AlertDelivery.alert_id == bindparam("alert_id"))
+    .order_by(AlertDelivery.city_id.is_not(None), "name")
+)
+HAS_ACKNOWLEDGEMENT = exists().where(
+    AlertDelivery.alert_id == Alert.id, AlertDelivery.state == DeliveryState.ACKNOWLEDGED
+)
+SELECT_INCOMING_ALERT = (
+    select(Alert, User, City.emergency_number, HAS_ACKNOWLEDGEMENT)
+    .join(User, User.id == Alert.user_id)
+    .join(City, City.id == Alert.city_id)
+    .where(Alert.id == bindparam("alert_id"))
+)
 
 
 async def find_open_alert(uow: UnitOfWork, *, user_id: UUID) -> Alert | None:
@@ -100,13 +116,7 @@ async def find_stop_proximity(
 
 
 async def build_alert_read(uow: UnitOfWork, *, alert: Alert) -> AlertRead:
-    rows = await uow.session.execute(
-        select(AlertDelivery, func.coalesce(User.display_name, User.phone, City.name).label("name"))
-        .outerjoin(User, User.id == AlertDelivery.contact_user_id)
-        .outerjoin(City, City.id == AlertDelivery.city_id)
-        .where(AlertDelivery.alert_id == alert.id)
-        .order_by(AlertDelivery.city_id.is_not(None), "name")
-    )
+    rows = await uow.session.execute(SELECT_NAMED_DELIVERIES, {"alert_id": alert.id})
     deliveries = [
         AlertDeliveryRead(
             recipient_type=RecipientType.AUTHORITY if delivery.city_id else RecipientType.CONTACT,
@@ -135,15 +145,7 @@ async def build_alert_read(uow: UnitOfWork, *, alert: Alert) -> AlertRead:
 
 
 async def build_incoming_alert(uow: UnitOfWork, *, delivery: AlertDelivery) -> IncomingAlert:
-    has_acknowledgement = exists().where(
-        AlertDelivery.alert_id == Alert.id, AlertDelivery.state == DeliveryState.ACKNOWLEDGED
-    )
-    result = await uow.session.execute(
-        select(Alert, User, City.emergency_number, has_acknowledgement)
-        .join(User, User.id == Alert.user_id)
-        .join(City, City.id == Alert.city_id)
-        .where(Alert.id == delivery.alert_id)
-    )
+    result = await uow.session.execute(SELECT_INCOMING_ALERT, {"alert_id": delivery.alert_id})
     alert, rider, emergency_number, is_acknowledged = result.one()
     location = get_location(uow, alert)
     is_acknowledged_by_recipient = delivery.state is DeliveryState.ACKNOWLEDGED

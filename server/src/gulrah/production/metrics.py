@@ -11,6 +11,7 @@ from pydantic import SecretStr
 from sqlalchemy import exists, func, or_, select
 
 from gulrah.alerts.models import Alert, AlertDelivery
+from gulrah.alerts.queries import HAS_ACKNOWLEDGEMENT
 from gulrah.alerts.schemas import DeliveryState
 from gulrah.cities.models import City
 from gulrah.dependencies import ContextDep, Credentials
@@ -64,16 +65,14 @@ def create_metrics_router(token: SecretStr) -> APIRouter:
 
 
 async def add_alert_gauges(metrics: Metrics) -> None:
-    of_alert = AlertDelivery.alert_id == Alert.id
-    is_acknowledged = exists().where(of_alert, AlertDelivery.state == DeliveryState.ACKNOWLEDGED)
     result = await metrics.uow.session.execute(
         select(
             City.id,
             func.count(Alert.id).label("open_count"),
-            func.count(Alert.id).filter(~is_acknowledged).label("unacknowledged_count"),
-            func.min(Alert.received_at).filter(~is_acknowledged).label("unacknowledged_at"),
+            func.count(Alert.id).filter(~HAS_ACKNOWLEDGEMENT).label("unacknowledged_count"),
+            func.min(Alert.received_at).filter(~HAS_ACKNOWLEDGEMENT).label("unacknowledged_at"),
             func.min(Alert.received_at)
-            .filter(exists().where(of_alert, IS_UNDELIVERED))
+            .filter(exists().where(AlertDelivery.alert_id == Alert.id, IS_UNDELIVERED))
             .label("undelivered_at"),
         )
         .outerjoin(Alert, (Alert.city_id == City.id) & IS_OPEN)
