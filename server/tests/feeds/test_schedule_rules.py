@@ -251,6 +251,8 @@ async def test_import_replaces_the_previous_timetable(env):
         ({"trips": "trip_id,route_id,service_id,shape_id\nT1,R1,daily,S9"}, "'S9' has no path"),
         ({"routes": "route_id,route_short_name\nR1,P1,extra"}, "more values than the header"),
         ({"stops": build_files()["stops.txt"] + "\nE,Planned,,"}, "'E' has no coordinates"),
+        ({"translations": "Table Name,Text"}, "column translation is missing"),
+        ({"calendar_dates": f"{DATES_HEADER}\nDaily,20270111,2"}, "'Daily' is only removed"),
         ({"translations": "table_name;translation"}, "translations are ignored"),
     ],
 )

@@ -1,6 +1,7 @@
 import pytest
 from sqlalchemy import event
 
+from gulrah.transit.arrivals import ARRIVALS_QUERY
 from gulrah.transit.watches import emit_arrival_updates
 from tests.support.feeds import build_frequencies, get_epoch, import_feed, set_time
 from tests.support.realtime_feeds import build_delay, build_update, import_updates
@@ -55,6 +56,12 @@ async def test_results_follow_the_request_without_unknown_or_repeated_stops(ride
         ("C", 1),
         ("A", 1),
     ]
+
+
+async def test_arrivals_are_compressed(rider):
+    response = await rider.post("/arrivals/query", json={"cityId": "karachi", "stopIds": ["A"]})
+
+    assert response.headers["Content-Encoding"] == "gzip"
 
 
 async def test_limit_applies_to_each_stop(env, rider):
@@ -129,11 +136,11 @@ async def test_stop_is_computed_once_for_all_its_watchers(env, rider, stranger, 
     queries = []
     event.listen(
         env.database.engine.sync_engine,
-        "before_cursor_execute",
-        lambda _connection, _cursor, _statement, parameters, *_: queries.append(parameters),
+        "checkout",
+        lambda _connection, entry, _proxy: entry.driver_connection.add_query_logger(queries.append),
     )
 
     await emit_arrival_updates(env.context)
 
-    assert [["B"] in parameters for parameters in queries] == [True]
     assert [await list_updated_stop_ids(rider_socket) for rider_socket in sockets] == [["B"], ["B"]]
+    assert [query.args[1] for query in queries if query.query == ARRIVALS_QUERY] == [["B"]]

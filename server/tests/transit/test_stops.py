@@ -1,4 +1,7 @@
+import asyncio
+
 import pytest
+from sqlalchemy import event
 
 from gulrah.transit.stops import find_city_id, find_nearest_stop
 from tests.support.feeds import build_stops, build_trips, get_position, import_feed
@@ -85,14 +88,28 @@ async def test_unchanged_stop_list_costs_a_304(env, rider):
     assert (response.status_code, response.content) == (304, b"")
 
 
-async def test_new_feed_changes_the_etag(env, rider):
+async def test_new_feed_replaces_the_etag_and_the_cached_list(env, rider):
     await import_feed(env)
     etag = (await rider.get(STOPS_PATH)).headers["ETag"]
     await import_feed(env, **build_trips(T1="A 12:00, B 12:10"))
 
     response = await rider.get(STOPS_PATH, headers={"If-None-Match": etag})
 
-    assert response.status_code == 200
+    assert [stop["id"] for stop in response.json()["stops"]] == ["A"]
+
+
+async def test_stop_list_is_built_once_for_concurrent_requests(env, rider):
+    await import_feed(env)
+    statements = []
+    event.listen(
+        env.database.engine.sync_engine,
+        "before_cursor_execute",
+        lambda _connection, _cursor, statement, *_: statements.append(statement),
+    )
+
+    await asyncio.gather(*(rider.get_json(STOPS_PATH) for _ in range(3)))
+
+    assert sum("FROM stops" in statement for statement in statements) == 1
 
 
 async def test_city_without_a_feed_has_no_stops(rider):

@@ -3,21 +3,24 @@
 from collections.abc import Sequence
 from math import ceil
 
-from sqlalchemy import RowMapping, text
+import asyncpg
 
+from gulrah.transit.driver import get_driver_connection
 from gulrah.transit.models import MAX_PREDICTION_AGE_S, NOT_SERVED_EPOCH
 from gulrah.transit.schemas import Arrival, ArrivalSource, StopArrivals, VehiclePosition
 from gulrah.unit_of_work import UnitOfWork
 
+CITY_ID, STOP_IDS, NOW, LIMIT = "$1", "$2", "$3", "$4"
+
 # One statement reads one snapshot, so an import that commits meanwhile cannot mix two feeds.
 # The parameters in sub-selects are opaque to the planner, which then reuses one generic plan
 # instead of planning for longer than it executes. PostgreSQL arrays count from 1.
-ARRIVALS_QUERY = text(f"""
+ARRIVALS_QUERY = f"""
 WITH days AS MATERIALIZED (
-    SELECT origin_epoch, service_ids, end_epoch > :now AS is_today
+    SELECT origin_epoch, service_ids, end_epoch > {NOW} AS is_today
     FROM service_days
-    WHERE city_id = :city_id AND start_epoch <= :now
-        AND next_day_end_epoch > :now AND next_day_end_epoch < :now + 3 * 86400
+    WHERE city_id = {CITY_ID} AND start_epoch <= {NOW}
+        AND next_day_end_epoch > {NOW} AND next_day_end_epoch < {NOW} + 3 * 86400
 )
 SELECT
     stops.stop_id, arrival.trip_id, arrival.start_epoch AS trip_start_epoch, arrival.eta_epoch,
@@ -30,7 +33,7 @@ SELECT
         SELECT FROM stop_visits visit
         JOIN scheduled_trips trip USING (city_id, pattern_index)
         JOIN days ON days.is_today AND trip.service_id = ANY(days.service_ids)
-        WHERE visit.city_id = :city_id AND visit.stop_id = stops.stop_id
+        WHERE visit.city_id = {CITY_ID} AND visit.stop_id = stops.stop_id
     ) AS has_service_today
 FROM stops
 LEFT JOIN LATERAL (
@@ -39,10 +42,10 @@ LEFT JOIN LATERAL (
             trip_id, start_epoch, pattern_index, stop_index, observed_epoch, vehicle_id,
             start_epoch + departure_offsets_s[stop_index + 1] AS scheduled_epoch,
             CASE
-                WHEN arrival_epochs[stop_index + 1] >= :now THEN arrival_epochs[stop_index + 1]
+                WHEN arrival_epochs[stop_index + 1] >= {NOW} THEN arrival_epochs[stop_index + 1]
                 -- A bus last seen before the stop is due, even if it is slower than estimated.
                 WHEN source = 'vehicle_position'
-                    AND arrival_epochs[stop_index + 1] <> {NOT_SERVED_EPOCH} THEN :now
+                    AND arrival_epochs[stop_index + 1] <> {NOT_SERVED_EPOCH} THEN {NOW}
                 -- The bus is waiting at the stop, or has left it.
                 ELSE departure_epochs[stop_index + 1]
             END AS eta_epoch
@@ -50,10 +53,10 @@ LEFT JOIN LATERAL (
         JOIN predictions USING (city_id, pattern_index)
         CROSS JOIN LATERAL (
             SELECT departure_offsets_s FROM scheduled_trips
-            WHERE city_id = :city_id AND trip_id = predictions.trip_id LIMIT 1
+            WHERE city_id = {CITY_ID} AND trip_id = predictions.trip_id LIMIT 1
         ) trip
-        WHERE city_id = :city_id AND stop_id = stops.stop_id
-            AND abs(observed_epoch - :now) <= {MAX_PREDICTION_AGE_S}
+        WHERE city_id = {CITY_ID} AND stop_id = stops.stop_id
+            AND abs(observed_epoch - {NOW}) <= {MAX_PREDICTION_AGE_S}
             AND arrival_epochs[stop_index + 1] IS NOT NULL
         ORDER BY trip_id, start_epoch, stop_index, source
     ), scheduled AS (
@@ -65,31 +68,31 @@ LEFT JOIN LATERAL (
                 trip_id, days.origin_epoch + unnest(start_times_s) AS start_epoch,
                 departure_offsets_s[visit.stop_index + 1] AS offset_s
             FROM scheduled_trips
-            WHERE city_id = :city_id AND pattern_index = visit.pattern_index
-                AND service_id = ANY(days.service_ids) AND end_time_s >= :now - days.origin_epoch
+            WHERE city_id = {CITY_ID} AND pattern_index = visit.pattern_index
+                AND service_id = ANY(days.service_ids) AND end_time_s >= {NOW} - days.origin_epoch
         ) instance
-        WHERE city_id = :city_id AND stop_id = stops.stop_id
+        WHERE city_id = {CITY_ID} AND stop_id = stops.stop_id
     )
-    SELECT * FROM predicted WHERE eta_epoch >= :now
+    SELECT * FROM predicted WHERE eta_epoch >= {NOW}
     UNION ALL
     SELECT trip_id, start_epoch, pattern_index, stop_index, NULL, NULL, eta_epoch, eta_epoch
     FROM scheduled
-    WHERE eta_epoch >= :now AND (trip_id, start_epoch, stop_index) NOT IN (
+    WHERE eta_epoch >= {NOW} AND (trip_id, start_epoch, stop_index) NOT IN (
         SELECT trip_id, start_epoch, stop_index FROM predicted
     )
     ORDER BY eta_epoch, trip_id, stop_index
-    LIMIT (SELECT CAST(:limit AS integer))
+    LIMIT (SELECT CAST({LIMIT} AS integer))
 ) arrival ON true
-LEFT JOIN stop_visits visit ON visit.city_id = :city_id AND visit.stop_id = stops.stop_id
+LEFT JOIN stop_visits visit ON visit.city_id = {CITY_ID} AND visit.stop_id = stops.stop_id
     AND visit.pattern_index = arrival.pattern_index AND visit.stop_index = arrival.stop_index
-LEFT JOIN routes route ON route.city_id = :city_id AND route.route_id = visit.route_id
-LEFT JOIN predictions vehicle ON vehicle.city_id = :city_id AND vehicle.trip_id = arrival.trip_id
+LEFT JOIN routes route ON route.city_id = {CITY_ID} AND route.route_id = visit.route_id
+LEFT JOIN predictions vehicle ON vehicle.city_id = {CITY_ID} AND vehicle.trip_id = arrival.trip_id
     AND vehicle.start_epoch = arrival.start_epoch AND vehicle.source = 'vehicle_position'
-    AND abs(vehicle.observed_epoch - :now) <= {MAX_PREDICTION_AGE_S}
-WHERE stops.city_id = :city_id
-    AND stops.stop_id = ANY(CAST((SELECT CAST(:stop_ids AS text[])) AS text[]))
+    AND abs(vehicle.observed_epoch - {NOW}) <= {MAX_PREDICTION_AGE_S}
+WHERE stops.city_id = {CITY_ID}
+    AND stops.stop_id = ANY(CAST((SELECT CAST({STOP_IDS} AS text[])) AS text[]))
 ORDER BY arrival.eta_epoch, arrival.trip_id, arrival.stop_index
-""")
+"""
 
 
 async def list_arrivals(
@@ -97,12 +100,11 @@ async def list_arrivals(
 ) -> list[StopArrivals]:
     """Return up to `limit` arrivals per stop, in the order of `stop_ids`, without unknown stops."""
     now_epoch = ceil(uow.now.timestamp())
-    connection = await uow.session.connection()
-    rows = await connection.execute(
-        ARRIVALS_QUERY, {"city_id": city_id, "stop_ids": stop_ids, "now": now_epoch, "limit": limit}
-    )
+    # Going through SQLAlchemy nearly doubles the time of this query.
+    connection = await get_driver_connection(uow)
+    rows = await connection.fetch(ARRIVALS_QUERY, city_id, stop_ids, now_epoch, limit)
     results: dict[str, StopArrivals] = {}
-    for row in rows.mappings():
+    for row in rows:
         stop_id = row["stop_id"]
         if stop_id not in results:
             results[stop_id] = StopArrivals(
@@ -117,11 +119,13 @@ async def list_arrivals(
     return [results[stop_id] for stop_id in dict.fromkeys(stop_ids) if stop_id in results]
 
 
-def _build_arrival(row: RowMapping) -> Arrival:
+def _build_arrival(row: asyncpg.Record) -> Arrival:
     source = ArrivalSource.SCHEDULED if row["observed_epoch"] is None else ArrivalSource.REALTIME
     vehicle_position = None
     if row["vehicle_epoch"] is not None:
         vehicle_position = VehiclePosition(
             lat=row["lat"], lng=row["lng"], observed_epoch=row["vehicle_epoch"]
         )
-    return Arrival.model_validate({**row, "source": source, "vehicle_position": vehicle_position})
+    return Arrival.model_validate(
+        dict(row.items(), source=source, vehicle_position=vehicle_position)
+    )

@@ -3,34 +3,79 @@
 import asyncio
 import gzip
 import hashlib
-from collections.abc import Awaitable, Callable
+from collections.abc import Awaitable, Callable, Sequence
+from dataclasses import dataclass, field
 from importlib.metadata import version
 
 from fastapi import Request, Response
 from pydantic import BaseModel
+from pydantic_core import to_json
 
 GZIP_LEVEL = 6
 # A release may change the body of an unchanged feed.
 SERVER_VERSION = version("gulrah")
 
 
-async def create_compressed_response(request: Request, model: BaseModel) -> Response:
-    body = model.model_dump_json().encode()
-    headers = {"Vary": "Accept-Encoding"}
-    if "gzip" in request.headers.get("Accept-Encoding", ""):
-        body = await asyncio.to_thread(gzip.compress, body, GZIP_LEVEL)
-        headers["Content-Encoding"] = "gzip"
-    return Response(body, media_type="application/json", headers=headers)
+@dataclass
+class BodyCache:
+    """The newest gzipped body of each resource: one stop list per city, one schedule per route."""
+
+    entries: dict[tuple[str, ...], tuple[str, bytes]] = field(default_factory=dict)
+    # After an import every phone asks at once, and one of them builds the body.
+    build_lock: asyncio.Lock = field(default_factory=asyncio.Lock)
+
+    async def get_body(
+        self, resource: tuple[str, ...], etag: str, load_model: Callable[[], Awaitable[BaseModel]]
+    ) -> bytes:
+        if not self._has_body(resource, etag):
+            async with self.build_lock:
+                if not self._has_body(resource, etag):
+                    body = await asyncio.to_thread(_compress_json, await load_model())
+                    self.entries[resource] = (etag, body)
+        return self.entries[resource][1]
+
+    def _has_body(self, resource: tuple[str, ...], etag: str) -> bool:
+        return resource in self.entries and self.entries[resource][0] == etag
+
+
+def create_compressed_response(
+    request: Request, content: BaseModel | Sequence[BaseModel]
+) -> Response:
+    return _create_response(request, _compress_json(content))
 
 
 async def create_conditional_response(
-    request: Request, content_key: str, load_model: Callable[[], Awaitable[BaseModel]]
+    request: Request,
+    *,
+    resource: tuple[str, ...],
+    revision: str,
+    load_model: Callable[[], Awaitable[BaseModel]],
 ) -> Response:
-    """Answer 304 without calling `load_model` if the client has the body for `content_key`."""
-    digest = hashlib.sha256(f"{SERVER_VERSION}:{content_key}".encode()).hexdigest()[:32]
-    if f'"{digest}"' in request.headers.get("If-None-Match", ""):
+    """Answer 304 if the client has this `revision`. `load_model` runs once per revision."""
+    digest = hashlib.sha256(repr((SERVER_VERSION, resource, revision)).encode()).hexdigest()
+    etag = f'"{digest[:32]}"'
+    if etag in request.headers.get("If-None-Match", ""):
         response = Response(status_code=304)
     else:
-        response = await create_compressed_response(request, await load_model())
-    response.headers.update({"ETag": f'W/"{digest}"', "Cache-Control": "private, no-cache"})
+        body = await _get_body_cache(request).get_body(resource, etag, load_model)
+        response = _create_response(request, body)
+    response.headers.update({"ETag": f"W/{etag}", "Cache-Control": "private, no-cache"})
     return response
+
+
+def _get_body_cache(request: Request) -> BodyCache:
+    if not hasattr(request.app.state, "body_cache"):
+        request.app.state.body_cache = BodyCache()
+    body_cache: BodyCache = request.app.state.body_cache
+    return body_cache
+
+
+def _compress_json(content: BaseModel | Sequence[BaseModel]) -> bytes:
+    return gzip.compress(to_json(content), GZIP_LEVEL)
+
+
+def _create_response(request: Request, gzipped_body: bytes) -> Response:
+    headers = {"Vary": "Accept-Encoding", "Content-Type": "application/json"}
+    if "gzip" not in request.headers.get("Accept-Encoding", ""):
+        return Response(gzip.decompress(gzipped_body), headers=headers)
+    return Response(gzipped_body, headers=headers | {"Content-Encoding": "gzip"})

@@ -38,8 +38,9 @@ async def get_stop_list(request: Request, uow: UnitOfWorkDep, city_id: CityIdPat
     await get_city(uow, city_id=city_id)
     return await create_conditional_response(
         request,
-        await get_feed_version(uow, city_id),
-        partial(stops.get_stop_list, uow, city_id=city_id),
+        resource=("stops", city_id),
+        revision=await get_feed_version(uow, city_id),
+        load_model=partial(stops.get_stop_list, uow, city_id=city_id),
     )
 
 
@@ -55,8 +56,9 @@ async def get_route_schedule(
     today = uow.now.astimezone(timezone).date()
     return await create_conditional_response(
         request,
-        f"{await get_feed_version(uow, city_id)}:{today}:{timezone}:{route_id}",
-        partial(
+        resource=("schedule", city_id, route_id),
+        revision=f"{await get_feed_version(uow, city_id)}:{today}:{timezone}",
+        load_model=partial(
             schedules.get_route_schedule,
             uow,
             city_id=city_id,
@@ -68,12 +70,13 @@ async def get_route_schedule(
 
 
 # These two read with POST: a stop or a trip in a URL would reveal in logs where she is.
-@router.post("/arrivals/query")
-async def list_arrivals(uow: UnitOfWorkDep, body: ArrivalsQuery) -> list[StopArrivals]:
+@router.post("/arrivals/query", response_model=list[StopArrivals])
+async def list_arrivals(request: Request, uow: UnitOfWorkDep, body: ArrivalsQuery) -> Response:
     """One entry per known stop, in the order of stopIds."""
-    return await arrivals.list_arrivals(
+    results = await arrivals.list_arrivals(
         uow, city_id=body.city_id, stop_ids=body.stop_ids, limit=body.limit
     )
+    return create_compressed_response(request, results)
 
 
 @router.post("/trips/query", response_model=TripDetail)
@@ -83,4 +86,4 @@ async def get_trip_detail(request: Request, uow: UnitOfWorkDep, body: TripQuery)
     )
     if trip is None:
         raise NotFoundError("trip")
-    return await create_compressed_response(request, trip)
+    return create_compressed_response(request, trip)

@@ -1,5 +1,6 @@
 """A city's stop list, and the stop and city nearest to a position."""
 
+import asyncio
 import re
 
 from sqlalchemy import func, select
@@ -23,7 +24,8 @@ async def get_stop_list(uow: UnitOfWork, *, city_id: str) -> StopList:
     )
     return StopList(
         routes=sorted(map(RouteRead.model_validate, routes.mappings()), key=_get_natural_sort_key),
-        stops=list(map(StopRead.model_validate, stops.mappings())),
+        # Thousands of stops would hold the event loop, and with it any alert.
+        stops=await asyncio.to_thread(lambda: list(map(StopRead.model_validate, stops.mappings()))),
     )
 
 

@@ -88,14 +88,19 @@ class FeedArchive:
             for batch in iterate_batches(lines, len(header)):
                 if any(map(any, batch[len(header) :])):
                     self.add_warning(f"{file_name}: some rows have more values than the header")
-                cells = dict(zip(header, batch, strict=False))
+                cells_by_name = dict(zip(header, batch, strict=False))
                 blank_cells = [""] * len(batch[0])
-                yield [
-                    self._parse_cells(
-                        file_name, row_count, parse, cells.get(item.name, blank_cells)
-                    )
-                    for parse, item in zip(parsers, columns, strict=True)
-                ]
+                values: list[list[Any]] = []
+                previous_input = None
+                for column, parse in zip(columns, parsers, strict=True):
+                    cells = cells_by_name.get(column.name, blank_cells)
+                    # departure_time nearly always repeats arrival_time, and comparing is cheap.
+                    if (column.parse, cells) == previous_input:
+                        values.append(values[-1])
+                    else:
+                        values.append(self._parse_cells(file_name, row_count, parse, cells))
+                    previous_input = (column.parse, cells)
+                yield values
                 row_count += len(batch[0])
 
     def parse_cell(

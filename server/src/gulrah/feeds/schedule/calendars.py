@@ -61,7 +61,14 @@ class Calendar:
 def read_calendar(archive: FeedArchive) -> Calendar:
     if not archive.has_file("calendar.txt") and not archive.has_file("calendar_dates.txt"):
         raise FeedError("calendar.txt and calendar_dates.txt are both missing from the zip")
-    return Calendar(_read_weekly_services(archive), _read_exceptions(archive))
+    weekly_services, exceptions = _read_weekly_services(archive), _read_exceptions(archive)
+    added_service_ids = {service_id for (service_id, _), is_added in exceptions.items() if is_added}
+    for service_id, _ in exceptions:
+        if service_id not in weekly_services and service_id not in added_service_ids:
+            archive.add_warning(
+                f"calendar_dates.txt: service_id {service_id!r} is only removed, and never runs"
+            )
+    return Calendar(weekly_services, exceptions)
 
 
 def build_service_day(service_date: date, service_ids: list[str], timezone: ZoneInfo) -> ServiceDay:

@@ -11,6 +11,7 @@ from gulrah.feeds.schedule.shapes import build_path
 from gulrah.feeds.schedule.stop_times import (
     FILE_NAME,
     NO_STOP_INDEX,
+    Offsets,
     StopTimes,
     StopTimeTable,
     compute_offsets,
@@ -22,8 +23,8 @@ class TimedTrip(NamedTuple):
     trip_id: str
     service_id: str
     start_times_s: list[int]
-    arrival_offsets_s: list[int]
-    departure_offsets_s: list[int]
+    arrival_offsets_s: Offsets
+    departure_offsets_s: Offsets
 
 
 @dataclass
@@ -44,8 +45,8 @@ class TripTemplate(NamedTuple):
     """What trips that differ only in their start time and service have in common."""
 
     pattern: TripPattern
-    arrival_offsets_s: list[int]
-    departure_offsets_s: list[int]
+    arrival_offsets_s: Offsets
+    departure_offsets_s: Offsets
 
 
 @dataclass
@@ -98,7 +99,7 @@ class PatternBuilder:
             self._patterns[key] = self._build_pattern(trip, stop_times)
         pattern = self._patterns[key]
         arrivals_s, departures_s = compute_offsets(stop_times, pattern.stop_distances_m)
-        if departures_s != sorted(departures_s):
+        if list(departures_s) != sorted(departures_s):
             self.archive.add_warning(
                 f"{FILE_NAME}: the times of trip_id {trip.trip_id!r} decrease along the trip"
             )

@@ -22,6 +22,7 @@ from gulrah.feeds.schedule.values import (
 from gulrah.transit.service_days import SECONDS_PER_DAY
 
 Integers = NDArray[np.int32]
+Offsets = tuple[int, ...]
 
 FILE_NAME = "stop_times.txt"
 NO_STOP_INDEX = -1
@@ -107,7 +108,7 @@ def read_stop_times(
     return StopTimeTable(list(headsign_indexes), has_flexible_trips, row_indexes, stop_times, trips)
 
 
-def compute_offsets(stop_times: StopTimes, distances_m: Floats) -> tuple[list[int], list[int]]:
+def compute_offsets(stop_times: StopTimes, distances_m: Floats) -> tuple[Offsets, Offsets]:
     """Return one trip's arrival and departure offsets with the blanks interpolated.
 
     The first and last stop must have times.
@@ -124,7 +125,8 @@ def compute_offsets(stop_times: StopTimes, distances_m: Floats) -> tuple[list[in
     arrivals_s = np.rint(np.interp(positions, event_positions, times_s)).astype(np.int32)
     departures_s = arrivals_s.copy()
     arrivals_s[is_timed], departures_s[is_timed] = times_s[0::2], times_s[1::2]
-    return (arrivals_s - departures_s[0]).tolist(), (departures_s - departures_s[0]).tolist()
+    start_s = departures_s[0]
+    return tuple((arrivals_s - start_s).tolist()), tuple((departures_s - start_s).tolist())
 
 
 def _sort_rows(archive: FeedArchive, arrays: list[Integers]) -> Integers:

@@ -1,12 +1,15 @@
 """Replaces a city's stored timetable."""
 
-from collections.abc import Iterator
-from typing import Any
+import csv
+import io
+from collections.abc import AsyncIterator, Iterable
+from functools import cache
 
 from sqlalchemy import delete, text
 
 from gulrah.cities.models import City
 from gulrah.feeds.schedule.timetable import Timetable
+from gulrah.transit.driver import get_driver_connection
 from gulrah.transit.models import (
     Pattern,
     Prediction,
@@ -48,25 +51,37 @@ async def replace_timetable(uow: UnitOfWork, *, city: City, timetable: Timetable
     await uow.session.flush()
 
     # COPY loads trips several times faster than INSERT, in the same transaction.
-    connection = await (await uow.session.connection()).get_raw_connection()
-    assert connection.driver_connection is not None
-    await connection.driver_connection.copy_records_to_table(
+    connection = await get_driver_connection(uow)
+    await connection.copy_to_table(
         ScheduledTrip.__tablename__,
-        columns=TRIP_COLUMN_NAMES,
-        records=_iterate_trip_records(city.id, timetable),
+        columns=list(TRIP_COLUMN_NAMES),
+        source=_iterate_trip_csv(city.id, timetable),
+        format="csv",
     )
     await uow.session.execute(ANALYZE_STATEMENT)
     _set_bounds(city, timetable)
 
 
-def _iterate_trip_records(city_id: str, timetable: Timetable) -> Iterator[tuple[Any, ...]]:
+async def _iterate_trip_csv(city_id: str, timetable: Timetable) -> AsyncIterator[bytes]:
     for pattern_index, trips in enumerate(timetable.trips_by_pattern):
-        for trip in trips:
-            end_time_s = max(trip.start_times_s, default=0) + max(trip.departure_offsets_s)
-            yield (
-                *(city_id, trip.trip_id, pattern_index, trip.service_id, trip.start_times_s),
-                *(end_time_s, trip.arrival_offsets_s, trip.departure_offsets_s),
+        # A pattern's trips share a few running times.
+        format_offsets, get_duration_s = cache(_format_array), cache(max)
+        output = io.StringIO()
+        csv.writer(output).writerows(
+            (
+                *(city_id, trip.trip_id, pattern_index, trip.service_id),
+                _format_array(trip.start_times_s),
+                max(trip.start_times_s, default=0) + get_duration_s(trip.departure_offsets_s),
+                format_offsets(trip.arrival_offsets_s),
+                format_offsets(trip.departure_offsets_s),
             )
+            for trip in trips
+        )
+        yield output.getvalue().encode()
+
+
+def _format_array(values: Iterable[int]) -> str:
+    return "{" + ",".join(map(str, values)) + "}"
 
 
 def _set_bounds(city: City, timetable: Timetable) -> None:

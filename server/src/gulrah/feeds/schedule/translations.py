@@ -35,7 +35,7 @@ def read_translations(
     translations = Translations()
     if not archive.has_file("translations.txt"):
         return translations
-    columns = [Column(name, parse_text, is_required=False) for name in COLUMN_NAMES]
+    columns = [Column(name, parse_text, is_required=name == "translation") for name in COLUMN_NAMES]
     try:
         rows = list(archive.read_rows("translations.txt", columns))
     except FeedError as error:
