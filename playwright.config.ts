@@ -8,6 +8,8 @@ import { PYTHON_PATH } from './scripts/environment';
 const runName = process.env.E2E_RUN_NAME ?? 'default';
 const previewDirectory = `dist/${runName}`;
 
+const REDUCED_MOTION = { contextOptions: { reducedMotion: 'reduce' } } as const;
+
 const exportedPreviewServer = {
   command: [
     `npx expo export --platform web --no-minify --output-dir ${previewDirectory} dev/preview`,
@@ -22,6 +24,7 @@ export default defineConfig({
   testDir: 'e2e',
   outputDir: `test-results/${runName}`,
   fullyParallel: true,
+  workers: '75%',
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 180_000,
@@ -37,10 +40,12 @@ export default defineConfig({
   },
   projects: [
     { name: 'flows', testMatch: '*.spec.ts' },
+    // The same scenarios twice: saving images takes most of their time, so the tests skip it.
+    { name: 'accessibility', testMatch: '*.screens.ts', use: REDUCED_MOTION },
     {
-      name: 'screens',
+      name: 'screenshots',
       testMatch: '*.screens.ts',
-      use: { deviceScaleFactor: 2, contextOptions: { reducedMotion: 'reduce' } },
+      use: { ...REDUCED_MOTION, deviceScaleFactor: 2 },
     },
   ],
 });

@@ -1,7 +1,7 @@
 import path from 'node:path';
 
 import AxeBuilder from '@axe-core/playwright';
-import { expect, type Page } from '@playwright/test';
+import { expect, test, type Page } from '@playwright/test';
 
 import { LANGUAGES } from '@/i18n/language';
 
@@ -37,11 +37,13 @@ async function checkAccessibility(page: Page, name: string): Promise<void> {
   expect.soft(descriptions, `accessibility violations on ${name}`).toEqual([]);
 }
 
-/** Saves the page at both phone sizes and checks its accessibility. For the server's own pages. */
+/** Checks the page's accessibility, and in `npm run screenshots` saves it at both phone sizes. */
 export async function captureWebPage(page: Page, name: string): Promise<void> {
-  for (const size of [PHONE_SIZES.small, PHONE_SIZES.regular]) {
-    await page.setViewportSize(size);
-    await saveScreenshot(page, `${name}.${size.width}`);
+  if (test.info().project.name === 'screenshots') {
+    for (const size of [PHONE_SIZES.small, PHONE_SIZES.regular]) {
+      await page.setViewportSize(size);
+      await saveScreenshot(page, `${name}.${size.width}`);
+    }
   }
   await checkAccessibility(page, name);
 }
