@@ -1,5 +1,7 @@
 """The application with the production adapters, as each worker process builds it."""
 
+import gc
+
 from fastapi import FastAPI
 from starlette.types import ASGIApp
 
@@ -15,10 +17,21 @@ from gulrah.production.request_log import RequestLogMiddleware
 from gulrah.production.settings import ProductionSettings
 from gulrah.settings import load_settings
 
+# At the default of 700, objects of running requests reach the old generation and fill it.
+YOUNG_GENERATION_SIZE = 10_000
+
 
 def create_worker_app() -> ASGIApp:
     configure_logging()
-    return RequestLogMiddleware(create_production_app(load_settings(ProductionSettings)))
+    app = RequestLogMiddleware(create_production_app(load_settings(ProductionSettings)))
+    shorten_collection_pauses()
+    return app
+
+
+def shorten_collection_pauses() -> None:
+    """A full collection stops every request while it visits the objects of all sockets."""
+    gc.freeze()
+    gc.set_threshold(YOUNG_GENERATION_SIZE)
 
 
 def create_production_app(settings: ProductionSettings) -> FastAPI:
