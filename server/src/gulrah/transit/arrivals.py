@@ -14,7 +14,8 @@ CITY_ID, STOP_IDS, NOW, LIMIT = "$1", "$2", "$3", "$4"
 
 # One statement reads one snapshot, so an import that commits meanwhile cannot mix two feeds.
 # The parameters in sub-selects are opaque to the planner, which then reuses one generic plan
-# instead of planning for longer than it executes. PostgreSQL arrays count from 1.
+# instead of planning for longer than it executes. LIMIT 1 and OFFSET 0 keep each lookup an
+# index probe; otherwise the planner hashes whole tables. PostgreSQL arrays count from 1.
 ARRIVALS_QUERY = f"""
 WITH days AS MATERIALIZED (
     SELECT origin_epoch, service_ids, end_epoch > {NOW} AS is_today
@@ -27,13 +28,19 @@ SELECT
     arrival.scheduled_epoch, arrival.observed_epoch,
     coalesce(arrival.vehicle_id, vehicle.vehicle_id) AS vehicle_id,
     visit.stop_sequence, visit.route_id, visit.destination, visit.destination_translations,
-    route.short_name AS route_short_name,
+    visit.short_name AS route_short_name,
     vehicle.lat, vehicle.lng, vehicle.observed_epoch AS vehicle_epoch,
     arrival.trip_id IS NOT NULL OR EXISTS (
         SELECT FROM stop_visits visit
-        JOIN scheduled_trips trip USING (city_id, pattern_index)
-        JOIN days ON days.is_today AND trip.service_id = ANY(days.service_ids)
+        JOIN days ON days.is_today
+        CROSS JOIN LATERAL (
+            SELECT FROM scheduled_trips
+            WHERE city_id = {CITY_ID} AND pattern_index = visit.pattern_index
+                AND service_id = ANY(days.service_ids)
+            LIMIT 1
+        ) trip
         WHERE visit.city_id = {CITY_ID} AND visit.stop_id = stops.stop_id
+        OFFSET 0
     ) AS has_service_today
 FROM stops
 LEFT JOIN LATERAL (
@@ -50,7 +57,14 @@ LEFT JOIN LATERAL (
                 ELSE departure_epochs[stop_index + 1]
             END AS eta_epoch
         FROM stop_visits
-        JOIN predictions USING (city_id, pattern_index)
+        CROSS JOIN LATERAL (
+            SELECT
+                trip_id, start_epoch, source, observed_epoch, vehicle_id,
+                arrival_epochs, departure_epochs
+            FROM predictions
+            WHERE city_id = {CITY_ID} AND pattern_index = stop_visits.pattern_index
+            OFFSET 0
+        ) predictions
         CROSS JOIN LATERAL (
             SELECT departure_offsets_s FROM scheduled_trips
             WHERE city_id = {CITY_ID} AND trip_id = predictions.trip_id LIMIT 1
@@ -83,12 +97,19 @@ LEFT JOIN LATERAL (
     ORDER BY eta_epoch, trip_id, stop_index
     LIMIT (SELECT CAST({LIMIT} AS integer))
 ) arrival ON true
-LEFT JOIN stop_visits visit ON visit.city_id = {CITY_ID} AND visit.stop_id = stops.stop_id
-    AND visit.pattern_index = arrival.pattern_index AND visit.stop_index = arrival.stop_index
-LEFT JOIN routes route ON route.city_id = {CITY_ID} AND route.route_id = visit.route_id
-LEFT JOIN predictions vehicle ON vehicle.city_id = {CITY_ID} AND vehicle.trip_id = arrival.trip_id
-    AND vehicle.start_epoch = arrival.start_epoch AND vehicle.source = 'vehicle_position'
-    AND abs(vehicle.observed_epoch - {NOW}) <= {MAX_PREDICTION_AGE_S}
+LEFT JOIN LATERAL (
+    SELECT stop_sequence, route_id, short_name, destination, destination_translations
+    FROM stop_visits JOIN routes USING (city_id, route_id)
+    WHERE city_id = {CITY_ID} AND stop_id = stops.stop_id
+        AND pattern_index = arrival.pattern_index AND stop_index = arrival.stop_index
+    LIMIT 1
+) visit ON true
+LEFT JOIN LATERAL (
+    SELECT vehicle_id, lat, lng, observed_epoch FROM predictions
+    WHERE city_id = {CITY_ID} AND trip_id = arrival.trip_id AND start_epoch = arrival.start_epoch
+        AND source = 'vehicle_position' AND abs(observed_epoch - {NOW}) <= {MAX_PREDICTION_AGE_S}
+    LIMIT 1
+) vehicle ON true
 WHERE stops.city_id = {CITY_ID}
     AND stops.stop_id = ANY(CAST((SELECT CAST({STOP_IDS} AS text[])) AS text[]))
 ORDER BY arrival.eta_epoch, arrival.trip_id, arrival.stop_index
