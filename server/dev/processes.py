@@ -84,7 +84,8 @@ def create_server_process(
     directory: Path, environment: dict[str, str], *options: str
 ) -> ServiceProcess:
     port = find_free_port()
-    command = [Path(sys.executable).with_name("gulrah"), "serve", "--port", str(port), *options]
+    program = str(Path(sys.executable).with_name("gulrah"))
+    command = [program, "serve", "--port", str(port), *options]
     log_path = directory / f"gulrah-{port}.log"
     return ServiceProcess(command, port, f"http://{HOST}:{port}", log_path, environment)
 
