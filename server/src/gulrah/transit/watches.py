@@ -1,5 +1,6 @@
 """Sends `arrivals:update` to the sockets that watch a stop. Each process serves its own."""
 
+import asyncio
 from collections import defaultdict
 
 from gulrah.context import AppContext
@@ -7,6 +8,8 @@ from gulrah.transit.arrivals import list_arrivals
 from gulrah.transit.schemas import DEFAULT_ARRIVAL_COUNT, MAX_STOP_COUNT
 
 ROOM_PREFIX = "stop:"
+MAX_BATCH_PAUSE_S = 0.1
+MAX_TOTAL_PAUSE_S = 8
 
 
 async def watch_stop(context: AppContext, *, socket_id: str, city_id: str, stop_id: str) -> None:
@@ -25,23 +28,25 @@ async def unwatch_stop(context: AppContext, *, socket_id: str) -> None:
 
 async def emit_arrival_updates(context: AppContext) -> None:
     """Compute the arrivals of each watched stop once, however many sockets watch it."""
-    for city_id, stop_ids in _list_watched_stops(context).items():
-        # Short transactions leave the event loop and the pool to alerts in between.
-        for start in range(0, len(stop_ids), MAX_STOP_COUNT):
-            async with context.begin() as uow:
-                results = await list_arrivals(
-                    uow,
-                    city_id=city_id,
-                    stop_ids=stop_ids[start : start + MAX_STOP_COUNT],
-                    limit=DEFAULT_ARRIVAL_COUNT,
-                )
-            for result in results:
-                await context.gateway.server.emit(
-                    "arrivals:update",
-                    result.model_dump(mode="json"),
-                    to=_get_room(city_id, result.stop_id),
-                    ignore_queue=True,
-                )
+    batches = [
+        (city_id, stop_ids[start : start + MAX_STOP_COUNT])
+        for city_id, stop_ids in _list_watched_stops(context).items()
+        for start in range(0, len(stop_ids), MAX_STOP_COUNT)
+    ]
+    for index, (city_id, stop_ids) in enumerate(batches):
+        # Without a pause, each of an alert's queries would wait for another batch.
+        if index > 0:
+            await asyncio.sleep(min(MAX_BATCH_PAUSE_S, MAX_TOTAL_PAUSE_S / len(batches)))
+        async with context.begin() as uow:
+            results = await list_arrivals(
+                uow, city_id=city_id, stop_ids=stop_ids, limit=DEFAULT_ARRIVAL_COUNT
+            )
+        for result in results:
+            await context.gateway.server.emit(
+                "arrivals:update",
+                result.model_dump(mode="json"),
+                to=_get_room(city_id, result.stop_id),
+            )
 
 
 def _get_room(city_id: str, stop_id: str) -> str:
