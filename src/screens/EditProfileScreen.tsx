@@ -10,10 +10,12 @@ import { useUser } from '@/hooks/useUser';
 export function EditProfileScreen(): ReactElement {
   const { t } = useTranslation();
   const user = useUser();
+  const header = <ScreenHeader title={t('settings.profile.title')} />;
 
+  if (user.data) return <ProfileEditor user={user.data} header={header} />;
   return (
-    <Screen header={<ScreenHeader title={t('settings.profile.title')} />}>
-      <QueryView query={user}>{(data) => <ProfileEditor user={data} />}</QueryView>
+    <Screen header={header}>
+      <QueryView query={user}>{() => null}</QueryView>
     </Screen>
   );
 }

@@ -10,12 +10,15 @@ import { radius } from '@/theme/metrics';
 interface RecenterableMapProps extends Omit<MapViewProps, 'fitKey' | 'padding'> {
   recenterLabel: string;
   isUnderStatusHeader?: boolean;
+  /** Set to false when the screen shows the ConnectionChip elsewhere. */
+  hasConnectionChip?: boolean;
 }
 
 /** A MapArea with the connection chip and a button that undoes her panning and zooming. */
 export function RecenterableMap({
   recenterLabel,
   isUnderStatusHeader,
+  hasConnectionChip = true,
   ...mapProps
 }: RecenterableMapProps): ReactElement {
   const [recenterCount, setRecenterCount] = useState(0);
@@ -23,7 +26,7 @@ export function RecenterableMap({
   return (
     <MapArea
       isUnderStatusHeader={isUnderStatusHeader}
-      top={<ConnectionChip />}
+      top={hasConnectionChip && <ConnectionChip />}
       controls={
         <IconButton
           isFloating

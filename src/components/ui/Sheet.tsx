@@ -1,11 +1,12 @@
 import { useIsFocused, useRoute } from '@react-navigation/native';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DirectionView } from '@/components/ui/DirectionView';
 import { IconButton } from '@/components/ui/IconButton';
+import { SheetBody } from '@/components/ui/SheetBody';
 import { Text } from '@/components/ui/Text';
 import { HeaderAlertButton } from '@/features/alerts/HeaderAlertButton';
 import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
@@ -18,13 +19,21 @@ export interface SheetProps extends PropsWithChildren {
   isVisible: boolean;
   title: string;
   onClose: () => void;
+  /** With false, the children render their own SheetBody, which can pin a footer. */
+  isScrollable?: boolean;
 }
 
 /**
  * A modal bottom sheet. It hides while another screen, such as an incoming alert, is on top.
  * iOS cannot present one modal while another is closing: swap the content of one Sheet instead.
  */
-export function Sheet({ isVisible, title, onClose, children }: SheetProps): ReactElement {
+export function Sheet({
+  isVisible,
+  title,
+  onClose,
+  isScrollable = true,
+  children,
+}: SheetProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
@@ -73,9 +82,7 @@ export function Sheet({ isVisible, title, onClose, children }: SheetProps): Reac
                 onPress={onClose}
               />
             </View>
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
+            {isScrollable ? <SheetBody>{children}</SheetBody> : children}
           </View>
         </KeyboardAvoidingView>
       </DirectionView>
@@ -101,5 +108,4 @@ const styles = StyleSheet.create({
     paddingEnd: spacing.sm,
   },
   title: { flex: 1, marginEnd: spacing.sm },
-  content: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingBottom: spacing.gutter },
 });

@@ -58,6 +58,7 @@ export function OpenIncomingAlertView({ alert }: { alert: IncomingAlert }): Reac
   );
   const details = (
     <>
+      <ConnectionChip />
       <OtherAlertNotices alertId={alert.id} />
       <RowGroup>
         {location ? (
@@ -113,7 +114,6 @@ export function OpenIncomingAlertView({ alert }: { alert: IncomingAlert }): Reac
   if (!location || hasLargeText) {
     return (
       <Screen hero={header} footer={actions}>
-        <ConnectionChip />
         {details}
       </Screen>
     );

@@ -2,7 +2,9 @@ import { useNavigation, usePreventRemove, type NavigationAction } from '@react-n
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
+import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
 import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
@@ -14,7 +16,12 @@ import { useGoBackWhen } from '@/hooks/useGoBackWhen';
 import { useToast } from '@/hooks/useToast';
 import type { User } from '@/services/api/types';
 
-export function ProfileEditor({ user }: { user: User }): ReactElement {
+interface ProfileEditorProps {
+  user: User;
+  header: ReactElement;
+}
+
+export function ProfileEditor({ user, header }: ProfileEditorProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const showToast = useToast();
@@ -30,8 +37,22 @@ export function ProfileEditor({ user }: { user: User }): ReactElement {
   usePreventRemove(hasUnsavedChanges, ({ data }) => setBlockedAction(data.action));
   useGoBackWhen(update.isSuccess);
 
-  return (
+  const footer = (
     <>
+      <ErrorNotice error={update.error} />
+      <Button
+        label={t('common.save')}
+        isLoading={update.isPending}
+        onPress={form.handleSubmit(
+          (values) => update.mutate(values),
+          () => Keyboard.dismiss(),
+        )}
+      />
+    </>
+  );
+
+  return (
+    <Screen header={header} footer={footer}>
       <RowGroup>
         <Row
           icon="call-outline"
@@ -40,12 +61,6 @@ export function ProfileEditor({ user }: { user: User }): ReactElement {
         />
       </RowGroup>
       <ProfileFields control={form.control} />
-      <ErrorNotice error={update.error} />
-      <Button
-        label={t('common.save')}
-        isLoading={update.isPending}
-        onPress={form.handleSubmit((values) => update.mutate(values))}
-      />
       {blockedAction && (
         <ConfirmationSheet
           isVisible
@@ -58,6 +73,6 @@ export function ProfileEditor({ user }: { user: User }): ReactElement {
           onClose={() => setBlockedAction(null)}
         />
       )}
-    </>
+    </Screen>
   );
 }

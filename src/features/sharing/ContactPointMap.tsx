@@ -33,6 +33,8 @@ export function ContactPointMap({
   return (
     <RecenterableMap
       isUnderStatusHeader={isAlert}
+      // On a small phone, the map of Incoming Alert is so short that the chip would cover the marker.
+      hasConnectionChip={!isAlert}
       recenterLabel={t('sharing.map.recenter')}
       accessibilityLabel={t('sharing.map.label', { name })}
       fitCoordinates={[coordinates]}

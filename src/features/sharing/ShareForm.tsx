@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { SheetBody } from '@/components/ui/SheetBody';
 import { Text } from '@/components/ui/Text';
 import { LocationAccessState } from '@/features/location/LocationAccessState';
 import { ContactChoices } from '@/features/sharing/ContactChoices';
@@ -35,8 +36,17 @@ export function ShareForm({ contacts, onStarted }: ShareFormProps): ReactElement
     onStarted();
   }
 
-  return (
+  const footer = (
     <>
+      {isSubmitted && viewers.length === 0 && (
+        <Notice tone="danger" message={t('sharing.sheet.chooseContact')} />
+      )}
+      <Button label={t('sharing.sheet.start')} icon="navigate" onPress={submitForm} />
+    </>
+  );
+
+  return (
+    <SheetBody footer={footer}>
       <LocationAccessState layout="notice" reason={t('sharing.sheet.locationReason')} />
       <Text variant="label" weight="medium">
         {t('sharing.sheet.contactsLabel')}
@@ -54,10 +64,6 @@ export function ShareForm({ contacts, onStarted }: ShareFormProps): ReactElement
       <Text variant="label" color="secondary">
         {t('sharing.sheet.privacy')}
       </Text>
-      {isSubmitted && viewers.length === 0 && (
-        <Notice tone="danger" message={t('sharing.sheet.chooseContact')} />
-      )}
-      <Button label={t('sharing.sheet.start')} icon="navigate" onPress={submitForm} />
-    </>
+    </SheetBody>
   );
 }

@@ -35,8 +35,9 @@ export function ShareSheet({ isOpen, onClose }: ShareSheetProps): ReactElement |
     );
   }
   if (!isOpen) return null;
+  const hasContacts = Boolean(contactsQuery.data?.length);
   return (
-    <Sheet isVisible title={t('sharing.sheet.title')} onClose={onClose}>
+    <Sheet isVisible title={t('sharing.sheet.title')} onClose={onClose} isScrollable={!hasContacts}>
       <QueryView
         query={contactsQuery}
         empty={

@@ -24,7 +24,7 @@ export function WatchTripButton({ cityId, stopId, hasBuses }: WatchTripButtonPro
     />
   ) : (
     <Button
-      label={t('trips.title')}
+      label={t('trips.watchTrip')}
       isDisabled={!hasBuses}
       onPress={() => navigation.navigate('StartTrip', { cityId, stopId })}
     />

@@ -1,5 +1,6 @@
 export const trips = {
   title: 'Watch my trip',
+  watchTrip: 'Watch my trip',
   seeTrip: 'See my trip',
   arrived: "I've arrived",
   ended: 'Your trip has ended',

@@ -3,6 +3,7 @@ import type { Translation } from '@/i18n/translation';
 
 export const trips: Translation<typeof english> = {
   title: 'سفر پر نظر رکھیں',
+  watchTrip: 'سفر پر نظر',
   seeTrip: 'میرا سفر دیکھیں',
   arrived: 'میں پہنچ گئی',
   ended: 'آپ کا سفر ختم ہو گیا',
