@@ -1,8 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
+import { AMNA } from '../dev/fakes/api/factories';
 import { setConnected } from './support/actions';
 import { pressMarker, renderAppWithBuses } from './support/buses';
 import { pressButton } from './support/interactions';
+import { renderApp } from './support/renderApp';
 import { HOUR_MS, MINUTE_MS } from './support/time';
 
 const getStopList = () => screen.getByTestId('home-stops');
@@ -77,4 +79,16 @@ test('without location, it leads to the stop search', async () => {
   await pressButton(/Find your stop/);
 
   expect(screen.getByLabelText('Search stops')).toBeOnTheScreen();
+});
+
+test('an incoming contact request shows on Home and leads to Contacts', async () => {
+  await renderApp({
+    arrange({ api }) {
+      api.data.contacts = [{ ...AMNA, status: 'pending', isIncoming: true, userId: null }];
+    },
+  });
+
+  await pressButton('1 person wants to connect');
+
+  expect(screen.getByRole('heading', { name: 'Contacts' })).toBeOnTheScreen();
 });

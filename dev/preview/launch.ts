@@ -52,6 +52,8 @@ export async function launchRuntime(options: LaunchOptions = {}): Promise<Runtim
     httpAdapter: axios.getAdapter('xhr'),
     openSocket: openSocketIo,
   });
+  // The server gives a push token to one account only, so each tab needs its own.
+  device.notifications.pushToken = { token: device.ids.createUuid(), platform: 'android' };
   updateDeviceState(device, deviceState ?? {});
   window.addEventListener('pagehide', () =>
     sessionStorage.setItem(DEVICE_STATE_KEY, JSON.stringify(getDeviceState(device))),

@@ -98,3 +98,14 @@ test('unreachable and offline', async ({ createRider, openApp }) => {
   await expect(page.getByRole('heading', { name: "You're offline" })).toBeVisible();
   await captureScreen(page, 'contacts/offline');
 });
+
+test('an incoming request on Home', async ({ createRider, openApp }) => {
+  const sana = await createRider();
+  const mehwish = await createRider({ name: 'Mehwish' });
+  await mehwish.request('POST', '/contacts', { phone: sana.phone });
+
+  const page = await openApp(sana);
+
+  await expect(page.getByText('1 person wants to connect')).toBeVisible();
+  await captureScreen(page, 'contacts/home-request');
+});

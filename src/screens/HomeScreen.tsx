@@ -6,6 +6,7 @@ import { Screen } from '@/components/layout/Screen';
 import { AlertButton } from '@/features/alerts/AlertButton';
 import { OpenAlertBanner } from '@/features/alerts/OpenAlertBanner';
 import { NetworkView } from '@/features/buses/NetworkView';
+import { ContactRequestNotice } from '@/features/home/ContactRequestNotice';
 import { HomeMap } from '@/features/home/HomeMap';
 import { HomeStopList } from '@/features/home/HomeStopList';
 import { useHomeStops } from '@/features/home/useHomeStops';
@@ -15,6 +16,7 @@ import { TripHeader } from '@/features/trips/TripHeader';
 import { WatchedTripNotices } from '@/features/trips/WatchedTripNotices';
 import { useCityNetwork } from '@/hooks/useCityNetwork';
 import { useCurrentPosition } from '@/hooks/useCurrentPosition';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { useOwnCheckIn } from '@/hooks/useOwnCheckIn';
 import { spacing } from '@/theme/metrics';
@@ -25,12 +27,14 @@ export function HomeScreen(): ReactElement {
   const ownCheckIn = useOwnCheckIn();
   const homeStops = useHomeStops(networkQuery.data, position);
   const isShortScreen = useIsShortScreen();
+  const hasLargeText = useHasLargeText();
 
   const header = ownCheckIn ? <TripHeader state={ownCheckIn} /> : <HomeHeader />;
   const content = (
     <>
       <OpenAlertBanner />
       <WatchedTripNotices />
+      <ContactRequestNotice />
       <ReadinessPrompt />
       <NetworkView isCompact query={networkQuery}>
         {({ city }) => <HomeStopList city={city} position={position} homeStops={homeStops} />}
@@ -38,8 +42,8 @@ export function HomeScreen(): ReactElement {
     </>
   );
 
-  // A trip's header leaves a short screen no room for a usable map.
-  if (ownCheckIn && isShortScreen) {
+  // On a short screen or with large text, a trip's header leaves no room for a usable map.
+  if (ownCheckIn && (isShortScreen || hasLargeText)) {
     return (
       <Screen isScrollable={false} footer={<AlertButton />}>
         <ScrollView bounces={false}>

@@ -7,6 +7,7 @@ import { formatGreeting } from '@/features/sharing/greeting';
 import { useAcceptedContacts } from '@/features/sharing/useAcceptedContacts';
 import { useConnectionStatus } from '@/hooks/useConnectionStatus';
 import { useCurrentCity } from '@/hooks/useCurrentCity';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useOutgoingShares } from '@/hooks/useOutgoingShares';
 import { useServerNow } from '@/hooks/useServerNow';
 import { useUser } from '@/hooks/useUser';
@@ -20,6 +21,8 @@ export function GreetingHeader({ onShare }: { onShare: () => void }): ReactEleme
   const { data: contacts } = useAcceptedContacts();
   const { isStopWaiting } = useOutgoingShares();
   const isDisconnected = useConnectionStatus() !== 'online';
+  // With large text the greeting takes three lines, and the map's room.
+  const shortTitle = useHasLargeText() ? user?.displayName : null;
   const hour = new Date(useServerNow(GREETING_REFRESH_INTERVAL_MS)).getHours();
 
   function getSubtitle(): string | undefined {
@@ -33,7 +36,7 @@ export function GreetingHeader({ onShare }: { onShare: () => void }): ReactEleme
   return (
     <StatusHeader
       overline={city?.name}
-      title={formatGreeting(t, hour, user?.displayName)}
+      title={shortTitle ?? formatGreeting(t, hour, user?.displayName)}
       subtitle={getSubtitle()}
       action={
         <Button

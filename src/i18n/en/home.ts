@@ -2,6 +2,8 @@ export const home = {
   mapLabel: 'Map of the stops around you',
   yourPosition: 'You are here',
   walk: '{{count}}\u00A0min\u00A0walk',
+  contactRequests_one: '{{count}} person wants to connect',
+  contactRequests_other: '{{count}} people want to connect',
   findStop: 'Find your stop',
   searchByName: 'Search by name',
 } as const;

@@ -44,7 +44,7 @@ export const buses: Translation<typeof english> = {
   noService: {
     title: 'آج کوئی بس شیڈول نہیں',
     short: 'آج بس نہیں',
-    message: 'یہاں انتظار نہ کریں۔ قریب کا کوئی اور اسٹاپ دیکھیں۔',
+    message: 'یہاں انتظار نہ کریں۔ آج یہاں کوئی بس نہیں رکے گی۔',
   },
   noMoreBuses: {
     title: 'آج مزید کوئی بس نہیں',

@@ -5,6 +5,8 @@ export const home: Translation<typeof english> = {
   mapLabel: 'آپ کے آس پاس کے اسٹاپس کا نقشہ',
   yourPosition: 'آپ یہاں ہیں',
   walk: '{{count}}\u00A0منٹ\u00A0پیدل',
+  contactRequests_one: 'رابطے کی {{count}} درخواست آئی ہے',
+  contactRequests_other: 'رابطے کی {{count}} درخواستیں آئی ہیں',
   findStop: 'اپنا اسٹاپ ڈھونڈیں',
   searchByName: 'نام سے تلاش کریں',
 };
