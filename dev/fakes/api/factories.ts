@@ -23,6 +23,7 @@ export const KARACHI: City = {
   emergencyNumber: '15',
   timezone: 'Asia/Karachi',
   utcOffsetS: 18_000,
+  utcOffsetChange: null,
   bounds: { minLat: 24.7, maxLat: 25.1, minLng: 66.9, maxLng: 67.3 },
 };
 

@@ -13,6 +13,7 @@ async def test_list_is_public_and_holds_no_secret(env):
             "emergencyNumber": "15",
             "timezone": "Asia/Karachi",
             "utcOffsetS": 18_000,
+            "utcOffsetChange": None,
             "bounds": None,
         }
     ]

@@ -81,7 +81,11 @@ async def test_clock_change_is_reported(env, rider):
     schedule = await rider.get_json("/cities/tampa/schedule?routeId=R1")
 
     change_epoch = datetime.fromisoformat("2027-03-14T03:00-04:00").timestamp()
-    assert schedule["utcOffsetChange"] == {"epoch": change_epoch, "utcOffsetS": -4 * 3600}
+    assert schedule["utcOffsetChange"] == {
+        "epoch": change_epoch,
+        "previousUtcOffsetS": -5 * 3600,
+        "utcOffsetS": -4 * 3600,
+    }
 
 
 async def test_day_without_service_has_no_directions(env, rider):

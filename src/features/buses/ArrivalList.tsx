@@ -6,7 +6,8 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Text } from '@/components/ui/Text';
-import { formatAge, formatTime } from '@/lib/format';
+import { formatCityTime } from '@/lib/cityTime';
+import { formatAge } from '@/lib/format';
 import type { City } from '@/services/api/types';
 import { spacing } from '@/theme/metrics';
 
@@ -71,7 +72,7 @@ export function ArrivalList({ forecast, city, nowMs, badge }: ArrivalListProps):
       <RowGroup>
         {forecast.buses.slice(0, ARRIVAL_COUNT).map((bus) => {
           const etaText = formatEta(bus, nowMs, city);
-          const clockTime = formatTime(bus.etaMs, city.utcOffsetS);
+          const clockTime = formatCityTime(bus.etaMs, city);
           return (
             <View key={bus.key} accessible testID="arrival">
               <Row

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
-import { formatTime } from '@/lib/format';
+import { formatCityTime } from '@/lib/cityTime';
 import type { City } from '@/services/api/types';
 import { size, spacing } from '@/theme/metrics';
 
@@ -33,7 +33,7 @@ export function NextBusLabel({
   const bus = forecast?.buses[0];
 
   if (bus) {
-    const text = isLive(bus) ? formatEta(bus, nowMs, city) : formatTime(bus.etaMs, city.utcOffsetS);
+    const text = isLive(bus) ? formatEta(bus, nowMs, city) : formatCityTime(bus.etaMs, city);
     return <EtaLabel text={text} isLive={isLive(bus)} />;
   }
   if (!forecast && isLoading) return <Skeleton width={size.touchTarget} height={spacing.gutter} />;

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useLanguage } from '@/hooks/useLanguage';
-import { formatTime } from '@/lib/format';
+import { formatCityTime } from '@/lib/cityTime';
 import { getStopName, type NamedStop } from '@/lib/stopName';
 import type { Stop, StopList } from '@/services/api/transit';
 import type { City } from '@/services/api/types';
@@ -64,7 +64,7 @@ export function useBusText(): BusText {
     },
     formatEta({ etaMs }, nowMs, city) {
       const minutes = getMinutesUntil(etaMs, nowMs);
-      if (minutes > MAX_COUNTDOWN_MINUTES) return formatTime(etaMs, city.utcOffsetS);
+      if (minutes > MAX_COUNTDOWN_MINUTES) return formatCityTime(etaMs, city);
       return minutes === 0 ? t('buses.eta.due') : t('buses.eta.minutes', { count: minutes });
     },
   };

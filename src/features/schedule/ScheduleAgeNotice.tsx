@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui/Notice';
 import { useConnectionStatus } from '@/hooks/useConnectionStatus';
 import type { SavedSchedule } from '@/hooks/useSchedules';
-import { formatDate, formatTime } from '@/lib/format';
+import { formatCityTime } from '@/lib/cityTime';
+import { formatDate } from '@/lib/format';
 import { isScheduleExpired } from '@/lib/isScheduleExpired';
-
-import { getUtcOffsetS } from './departures';
 
 interface ScheduleAgeNoticeProps {
   saved: SavedSchedule;
@@ -23,7 +22,7 @@ export function ScheduleAgeNotice({
 }: ScheduleAgeNoticeProps): ReactElement | null {
   const { t } = useTranslation();
   const status = useConnectionStatus();
-  const time = formatTime(fetchedAtMs, getUtcOffsetS(schedule, fetchedAtMs));
+  const time = formatCityTime(fetchedAtMs, schedule);
 
   if (isScheduleExpired(schedule, nowMs)) {
     const date = formatDate(t, schedule.serviceDate, 0);

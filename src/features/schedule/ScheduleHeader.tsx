@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { getUtcOffsetS } from '@/lib/cityTime';
 import { isScheduleExpired } from '@/lib/isScheduleExpired';
 import type { RouteSchedule } from '@/services/api/transit';
 import type { City } from '@/services/api/types';
@@ -16,7 +17,8 @@ interface ScheduleHeaderProps {
 export function ScheduleHeader({ schedule, city, nowMs }: ScheduleHeaderProps): ReactElement {
   const { t } = useTranslation();
   const isExpired = schedule !== undefined && isScheduleExpired(schedule, nowMs);
-  const isPhoneOnCityTime = -new Date(nowMs).getTimezoneOffset() * 60 === city.utcOffsetS;
+  const phoneUtcOffsetS = -new Date(nowMs).getTimezoneOffset() * 60;
+  const isPhoneOnCityTime = phoneUtcOffsetS === getUtcOffsetS(nowMs, city);
   return (
     <ScreenHeader
       title={isExpired ? t('buses.schedule.savedTitle') : t('buses.schedule.title')}

@@ -1,4 +1,4 @@
-import { formatTime } from '@/lib/format';
+import { formatCityTime } from '@/lib/cityTime';
 import { isScheduleExpired } from '@/lib/isScheduleExpired';
 import type { RouteSchedule, ScheduleStop } from '@/services/api/transit';
 
@@ -9,12 +9,6 @@ export interface Departure {
   /** The city's clock time. */
   text: string;
   state: 'past' | 'next' | 'later';
-}
-
-/** The city's UTC offset at `timeMs`, also on a day when its clocks change. */
-export function getUtcOffsetS(schedule: RouteSchedule, timeMs: number): number {
-  const change = schedule.utcOffsetChange;
-  return change && timeMs >= change.epoch * 1000 ? change.utcOffsetS : schedule.utcOffsetS;
 }
 
 function getElapsedS(schedule: RouteSchedule, nowMs: number): number {
@@ -55,8 +49,7 @@ export function listDepartures(
   }
 
   return stop.departureOffsetsS.slice(startIndex, startIndex + count).map((offsetS, index) => {
-    const timeMs = (schedule.dayStartEpoch + offsetS) * 1000;
-    const text = formatTime(timeMs, getUtcOffsetS(schedule, timeMs));
+    const text = formatCityTime((schedule.dayStartEpoch + offsetS) * 1000, schedule);
     return { offsetS, text, state: getState(startIndex + index) };
   });
 }

@@ -6,7 +6,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { useBusText } from '@/features/buses/useBusText';
-import { formatTime } from '@/lib/format';
+import { formatCityTime } from '@/lib/cityTime';
 import type { TripStop } from '@/services/api/transit';
 import type { City } from '@/services/api/types';
 
@@ -27,7 +27,7 @@ export function DestinationChoices({
   const { t } = useTranslation();
   const { getName } = useBusText();
   const formatExpectedTime = ({ expectedEpoch }: TripStop): string =>
-    formatTime(expectedEpoch * 1000, city.utcOffsetS);
+    formatCityTime(expectedEpoch * 1000, city);
 
   if (stops.length === 0) return <Notice message={t('errors.trip_unavailable')} />;
   if (destination) {

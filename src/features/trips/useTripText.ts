@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useBusText } from '@/features/buses/useBusText';
 import { useCities } from '@/hooks/useCities';
-import { formatTime, type Instant } from '@/lib/format';
+import { formatCityTime } from '@/lib/cityTime';
+import type { Instant } from '@/lib/format';
 import type { OwnCheckIn, WatchedCheckIn } from '@/services/api/types';
 
 interface TripText {
@@ -27,6 +28,6 @@ export function useTripText(checkIn: OwnCheckIn | WatchedCheckIn): TripText {
       name: checkIn.destinationName,
       nameTranslations: checkIn.destinationNameTranslations,
     }),
-    formatCityTime: (instant) => formatTime(instant, city?.utcOffsetS),
+    formatCityTime: (instant) => formatCityTime(instant, city),
   };
 }

@@ -2,7 +2,7 @@ import re
 from typing import Annotated
 from zoneinfo import available_timezones
 
-from pydantic import AfterValidator, BaseModel, ConfigDict, HttpUrl, StringConstraints
+from pydantic import AfterValidator, BaseModel, ConfigDict, Field, HttpUrl, StringConstraints
 
 from gulrah.schemas import ApiModel
 
@@ -64,10 +64,20 @@ class Bounds(ApiModel):
     max_lng: float
 
 
+class UtcOffsetChange(ApiModel):
+    epoch: int
+    previous_utc_offset_s: int
+    utc_offset_s: int
+
+
 class CityRead(ApiModel):
     id: str
     name: str
     emergency_number: str
     timezone: str
-    utc_offset_s: int
+    utc_offset_s: int = Field(description="The offset at the time of the response.")
+    # The default makes it optional in the app's types: a phone may have saved a city without it.
+    utc_offset_change: UtcOffsetChange | None = Field(
+        None, description="A change of the clocks in the last day, else the next within a year."
+    )
     bounds: Bounds | None

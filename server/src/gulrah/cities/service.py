@@ -8,8 +8,13 @@ from sqlalchemy import select
 
 from gulrah.cities.models import City
 from gulrah.cities.schemas import Bounds, CityConfig, CityRead
+from gulrah.cities.utc_offsets import find_utc_offset_change, get_utc_offset_s
 from gulrah.errors import ApiError, ErrorCode, NotFoundError
 from gulrah.unit_of_work import UnitOfWork
+
+# An overdue trip shows times that have passed, and an offline phone keeps a city for months.
+OFFSET_CHANGE_LOOKBACK = timedelta(days=1)
+OFFSET_CHANGE_LOOKAHEAD = timedelta(days=366)
 
 
 async def create_city(uow: UnitOfWork, *, config: CityConfig) -> City:
@@ -42,12 +47,17 @@ async def list_cities(uow: UnitOfWork) -> Sequence[City]:
 
 
 def build_city_read(city: City, now: datetime) -> CityRead:
-    utc_offset = now.astimezone(ZoneInfo(city.timezone)).utcoffset() or timedelta()
+    timezone = ZoneInfo(city.timezone)
     return CityRead(
         id=city.id,
         name=city.name,
         emergency_number=city.emergency_number,
         timezone=city.timezone,
-        utc_offset_s=int(utc_offset.total_seconds()),
+        utc_offset_s=get_utc_offset_s(int(now.timestamp()), timezone),
+        utc_offset_change=find_utc_offset_change(
+            int((now - OFFSET_CHANGE_LOOKBACK).timestamp()),
+            int((now + OFFSET_CHANGE_LOOKAHEAD).timestamp()),
+            timezone,
+        ),
         bounds=None if city.min_lat is None else Bounds.model_validate(city),
     )

@@ -1,6 +1,5 @@
 """A route's departures on one date, by direction, destination and stop."""
 
-from bisect import bisect_left
 from collections import defaultdict
 from dataclasses import dataclass, field
 from datetime import date, datetime, time, timedelta
@@ -8,9 +7,10 @@ from zoneinfo import ZoneInfo
 
 from sqlalchemy import select
 
+from gulrah.cities.utc_offsets import find_utc_offset_change, get_utc_offset_s
 from gulrah.errors import NotFoundError
 from gulrah.transit.models import Pattern, ScheduledTrip, Stop
-from gulrah.transit.schemas import RouteSchedule, ScheduleDirection, ScheduleStop, UtcOffsetChange
+from gulrah.transit.schemas import RouteSchedule, ScheduleDirection, ScheduleStop
 from gulrah.transit.service_days import SECONDS_PER_DAY, list_service_days_around
 from gulrah.transit.stops import get_stops_by_id
 from gulrah.unit_of_work import UnitOfWork
@@ -82,8 +82,10 @@ async def get_route_schedule(
         service_date=service_date,
         day_start_epoch=start_epoch,
         day_end_epoch=_compute_midnight_epoch(service_date + timedelta(days=1), timezone),
-        utc_offset_s=_get_utc_offset_s(start_epoch, timezone),
-        utc_offset_change=_find_utc_offset_change(start_epoch, timezone),
+        utc_offset_s=get_utc_offset_s(start_epoch, timezone),
+        utc_offset_change=find_utc_offset_change(
+            start_epoch, start_epoch + SCHEDULE_SPAN_S, timezone
+        ),
         directions=[direction for direction in built_directions if direction.stops],
     )
 
@@ -127,20 +129,3 @@ def _merge_stop_orders(stop_orders: list[list[str]]) -> list[str]:
 
 def _compute_midnight_epoch(day: date, timezone: ZoneInfo) -> int:
     return int(datetime.combine(day, time(), timezone).timestamp())
-
-
-def _get_utc_offset_s(epoch: int, timezone: ZoneInfo) -> int:
-    return int((datetime.fromtimestamp(epoch, timezone).utcoffset() or timedelta()).total_seconds())
-
-
-def _find_utc_offset_change(start_epoch: int, timezone: ZoneInfo) -> UtcOffsetChange | None:
-    start_offset_s = _get_utc_offset_s(start_epoch, timezone)
-    epochs = range(start_epoch, start_epoch + SCHEDULE_SPAN_S)
-    index = bisect_left(
-        epochs, True, key=lambda epoch: _get_utc_offset_s(epoch, timezone) != start_offset_s
-    )
-    if index == len(epochs):
-        return None
-    return UtcOffsetChange(
-        epoch=epochs[index], utc_offset_s=_get_utc_offset_s(epochs[index], timezone)
-    )

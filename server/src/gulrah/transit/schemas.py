@@ -6,6 +6,7 @@ from typing import Annotated
 
 from pydantic import Field
 
+from gulrah.cities.schemas import UtcOffsetChange
 from gulrah.schemas import ApiModel, Identifier
 
 MAX_STOP_COUNT = 10
@@ -145,11 +146,6 @@ class ScheduleDirection(ApiModel):
     destination: str
     destination_translations: Translations
     stops: list[ScheduleStop]
-
-
-class UtcOffsetChange(ApiModel):
-    epoch: int
-    utc_offset_s: int
 
 
 class RouteSchedule(ApiModel):
