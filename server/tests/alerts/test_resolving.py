@@ -78,6 +78,19 @@ async def test_authority_that_was_never_tried_hears_nothing(env, rider):
     assert env.authority.attempted == []
 
 
+async def test_authority_that_was_tried_before_a_later_raise_is_told(env, rider):
+    env.authority.is_failing = True
+    await rider.raise_alert()
+    await env.advance_and_dispatch(minutes=1)
+    env.authority.is_failing = False
+    alert = await rider.raise_alert()
+
+    await rider.resolve_alert(alert["requestId"])
+    await env.dispatch()
+
+    assert [record.type for record in env.authority.sent] == ["alert.resolved"]
+
+
 async def test_alert_resolved_before_it_arrives_summons_nobody(env, rider, contact):
     alert_id = str(uuid4())
     await rider.resolve_alert(alert_id)

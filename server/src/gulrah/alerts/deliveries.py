@@ -109,8 +109,8 @@ async def notify_resolution(uow: UnitOfWork, *, alert: Alert) -> None:
     attempts = {(row.alert_delivery_id, row.channel) for row in unsent if row.attempt_count > 0}
     deliveries = await list_deliveries(uow, alert_id=alert.id)
     for delivery in deliveries:
-        is_queued = delivery.state is DeliveryState.QUEUED and delivery.channel is None
-        if delivery.city_id and is_queued and (delivery.id, Channel.AUTHORITY) not in attempts:
+        is_attempted = (delivery.id, Channel.AUTHORITY) in attempts
+        if delivery.city_id and not is_attempted and is_in_initial_state(alert, delivery):
             continue
         is_texted = delivery.channel is Channel.SMS or (delivery.id, Channel.SMS) in attempts
         text_delay = timedelta() if is_texted else None
@@ -118,6 +118,11 @@ async def notify_resolution(uow: UnitOfWork, *, alert: Alert) -> None:
     contact_ids = [delivery.contact_user_id for delivery in deliveries if delivery.contact_user_id]
     event = AlertResolvedEvent(alert_id=alert.id)
     uow.publish("alert:resolved", event, to=[alert.user_id, *contact_ids])
+
+
+def is_in_initial_state(alert: Alert, delivery: AlertDelivery) -> bool:
+    # Raising again queues every delivery anew, which hides the attempts before it.
+    return delivery.state is DeliveryState.QUEUED and alert.request_id == alert.id
 
 
 def enqueue_notification(
