@@ -37,6 +37,11 @@ const PRESETS_BY_GROUP: Record<string, Presets> = {
     'Not asked': { notificationPermission: 'undetermined' },
     Blocked: { notificationPermission: 'blocked' },
   },
+  'Text size': {
+    '100%': { fontScale: 1 },
+    '130%': { fontScale: 1.3 },
+    '200%': { fontScale: 2 },
+  },
 };
 
 function isPresetActive(preset: Partial<DeviceState>, state: DeviceState): boolean {

@@ -9,6 +9,7 @@ import { signedIn } from '@/store/sessionSlice';
 import { settingsChanged } from '@/store/settingsSlice';
 
 import { createFakeDevice, type FakeDevice } from '../fakes/device';
+import { getFontScale, setFontScale } from './fontScale';
 import type { DeviceState, LaunchOptions } from './types';
 
 const DEFAULT_API_URL = process.env.EXPO_PUBLIC_API_URL ?? 'http://127.0.0.1:8000';
@@ -27,15 +28,18 @@ function getDeviceState({ network, location, notifications }: FakeDevice): Devic
     position: location.position,
     locationPermission: location.permission,
     notificationPermission: notifications.permission,
+    fontScale: getFontScale(),
   };
 }
 
 function updateDeviceState(device: FakeDevice, changes: Partial<DeviceState>): void {
-  const { isAirplaneMode, position, locationPermission, notificationPermission } = changes;
+  const { isAirplaneMode, position, locationPermission, notificationPermission, fontScale } =
+    changes;
   if (isAirplaneMode !== undefined) device.network.setConnected(!isAirplaneMode);
   if (locationPermission) device.location.setPermission(locationPermission);
   if (notificationPermission) device.notifications.permission = notificationPermission;
   if (position !== undefined) device.location.setPosition(position);
+  if (fontScale !== undefined) setFontScale(fontScale);
   // The app reads permissions when it returns from the phone's settings.
   if (locationPermission || notificationPermission) device.appState.setStatus('active');
 }

@@ -12,6 +12,8 @@ export interface DeviceState {
   position: FakePosition | null;
   locationPermission: Partial<LocationPermission>;
   notificationPermission: PermissionStatus;
+  /** The text size setting, where 2 is 200%. */
+  fontScale: number;
 }
 
 /** All but `apiUrl` apply to the first launch in a tab only, so a reload acts as an app restart. */

@@ -53,6 +53,12 @@ body > div[style*='safe-area-inset'] {
   padding: var(--inset-top) 0 var(--inset-bottom) !important;
 }
 
+/* The text size setting. fontScale.ts computes both values for each text. */
+[data-scaled] {
+  font-size: var(--font-size) !important;
+  line-height: var(--line-height) !important;
+}
+
 /* A phone draws no focus ring around a text field. */
 #phone-screen :is(input, textarea, select) {
   outline: none;
