@@ -83,7 +83,7 @@ async def test_contact_is_texted_after_thirty_seconds_without_acknowledgement(en
 async def test_contact_who_acknowledged_is_not_texted(env, rider, contact):
     alert = await rider.raise_alert()
     await env.dispatch()
-    await contact.post_json(f"/alerts/incoming/{alert['id']}/acknowledge")
+    await contact.acknowledge_alert(alert["id"])
 
     await env.advance_and_dispatch(minutes=1)
 

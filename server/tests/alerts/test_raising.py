@@ -91,6 +91,35 @@ async def test_new_id_after_a_minute_notifies_again(env, rider):
     assert [str(record.alert_id) for record in env.authority.sent] == [alert["id"]] * 2
 
 
+async def test_new_id_within_a_minute_brings_a_newer_location(rider):
+    await rider.raise_alert(location=None)
+
+    alert = await rider.raise_alert(location=build_point(lat=24.5))
+
+    assert alert["location"]["lat"] == 24.5
+
+
+async def test_new_id_after_a_minute_withdraws_earlier_acknowledgements(env, rider, contact):
+    alert = await rider.raise_alert()
+    await contact.acknowledge_alert(alert["id"])
+    env.clock.advance(minutes=1)
+
+    assert (await rider.raise_alert())["status"] == "sent"
+
+
+@pytest.mark.parametrize("elapsed_s", [59, 60])
+async def test_new_id_withdraws_the_alert_from_a_contact_blocked_since(
+    env, rider, contact, elapsed_s
+):
+    link = await rider.find_contact(contact)
+    await rider.raise_alert()
+    env.clock.advance(seconds=elapsed_s)
+
+    await rider.raise_alert(excludedContactIds=[link["id"]])
+
+    assert await contact.list_incoming_alerts() == []
+
+
 async def test_contact_who_accepts_during_an_alert_is_alerted(env, rider):
     await rider.raise_alert()
 
@@ -170,7 +199,7 @@ async def test_acknowledgement_reaches_the_rider(rider, contact, connect_socket)
     rider_socket = await connect_socket(rider)
     alert = await rider.raise_alert()
 
-    await contact.post_json(f"/alerts/incoming/{alert['id']}/acknowledge")
+    await contact.acknowledge_alert(alert["id"])
 
     [event] = await rider_socket.list_events("alert:ack")
     assert (event["status"], event["deliveries"][0]["state"]) == ("acknowledged", "acknowledged")

@@ -82,7 +82,7 @@ async def test_acknowledged_alert_is_open_but_not_unacknowledged(
     alert = await rider.raise_alert()
     await stranger.raise_alert()
 
-    await contact.post_json(f"/alerts/incoming/{alert['id']}/acknowledge")
+    await contact.acknowledge_alert(alert["id"])
 
     assert await get_metric("open_alerts") == 2
     assert await get_metric("unacknowledged_alerts") == 1

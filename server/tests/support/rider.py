@@ -65,6 +65,9 @@ class Rider(httpx.AsyncClient):
     async def resolve_alert(self, request_id):
         return await self.post_json(f"/alerts/{request_id}/resolve")
 
+    async def acknowledge_alert(self, alert_id):
+        return await self.post_json(f"/alerts/incoming/{alert_id}/acknowledge")
+
     async def get_own_alert(self):
         return (await self.get_json("/alerts/open"))["own"]
 

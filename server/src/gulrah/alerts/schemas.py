@@ -49,12 +49,19 @@ class AlertCreate(ApiModel):
         except ValidationError:
             return None
 
+    @property
+    def excluded_link_ids(self) -> list[UUID]:
+        """In the API, a contact's id is the id of her `ContactLink`."""
+        return self.excluded_contact_ids or []
+
 
 class PlannedBus(ApiModel):
     """The bus of her trip check-in. She may not be on it."""
 
     route_short_name: str
     headsign: str
+    # An alert stored before migration 0005 has none.
+    headsign_translations: dict[str, str] = Field(default_factory=dict)
     vehicle_label: str | None
 
 

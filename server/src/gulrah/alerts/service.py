@@ -25,33 +25,50 @@ NO_LOCATION = {"lat": None, "lng": None, "accuracy_m": None, "recorded_at": None
 async def raise_alert(uow: UnitOfWork, *, user: User, body: AlertCreate) -> Alert:
     """Create an alert, or join her open one. Repeating `body.id` notifies nobody again."""
     await lock_users(uow, user_ids=[user.id])
-    point = body.location.to_location_point(uow.now) if body.location else None
-    excluded_link_ids = body.excluded_contact_ids or []
-
-    retried_alert = await find_alert_by_request(uow, user_id=user.id, request_id=body.id)
-    alert = retried_alert or await find_open_alert(uow, user_id=user.id)
-    if alert is None:
-        alert = await insert_alert(uow, user=user, alert_id=body.id, is_resolved=False)
-    elif alert.resolved_at:
-        return alert
+    if alert := await find_alert_by_request(uow, user_id=user.id, request_id=body.id):
+        await apply_retry(uow, alert=alert, body=body)
+    elif alert := await find_open_alert(uow, user_id=user.id):
+        await join_open_alert(uow, alert=alert, body=body)
     else:
-        await deliveries.remove_contact_deliveries(uow, alert=alert, link_ids=excluded_link_ids)
-        if not retried_alert:
-            alert.request_id = body.id
-            uow.session.add(AlertRequest(id=body.id, alert_id=alert.id))
-        if retried_alert or uow.now - alert.received_at < MIN_RENOTIFY_INTERVAL:
-            if point:
-                await update_alert_location(uow, alert=alert, point=point)
-            return alert
+        alert = await insert_alert(uow, user=user, alert_id=body.id, is_resolved=False)
+        await announce_alert(uow, alert=alert, body=body)
+    return alert
 
-    if point:
-        await set_location(uow, alert=alert, point=point)
+
+async def apply_retry(uow: UnitOfWork, *, alert: Alert, body: AlertCreate) -> None:
+    """A retry can carry a newer fix, and a block that she has queued since."""
+    if alert.resolved_at:
+        return
+    await deliveries.remove_contact_deliveries(uow, alert=alert, link_ids=body.excluded_link_ids)
+    await apply_request_location(uow, alert=alert, body=body)
+
+
+async def join_open_alert(uow: UnitOfWork, *, alert: Alert, body: AlertCreate) -> None:
+    """Make `body` the latest raise of `alert`, and notify again after MIN_RENOTIFY_INTERVAL."""
+    alert.request_id = body.id
+    uow.session.add(AlertRequest(id=body.id, alert_id=alert.id))
+    await deliveries.remove_contact_deliveries(uow, alert=alert, link_ids=body.excluded_link_ids)
+    if uow.now - alert.received_at < MIN_RENOTIFY_INTERVAL:
+        await apply_request_location(uow, alert=alert, body=body)
+    else:
+        await announce_alert(uow, alert=alert, body=body)
+
+
+async def announce_alert(uow: UnitOfWork, *, alert: Alert, body: AlertCreate) -> None:
+    """Record the position, times and bus of this raise, and notify the recipients."""
+    if body.location:
+        await set_location(uow, alert=alert, point=body.location.to_location_point(uow.now))
     alert.raised_at = uow.now - timedelta(milliseconds=body.age_ms or 0)
     alert.received_at = uow.now
-    check_in = await find_open_check_in(uow, user_id=user.id)
+    check_in = await find_open_check_in(uow, user_id=alert.user_id)
     alert.planned_bus = PlannedBus.model_validate(check_in).model_dump() if check_in else None
-    await deliveries.notify_recipients(uow, alert=alert, excluded_link_ids=excluded_link_ids)
-    return alert
+    await deliveries.notify_recipients(uow, alert=alert, excluded_link_ids=body.excluded_link_ids)
+
+
+async def apply_request_location(uow: UnitOfWork, *, alert: Alert, body: AlertCreate) -> None:
+    if body.location:
+        point = body.location.to_location_point(uow.now)
+        await update_alert_location(uow, alert=alert, point=point)
 
 
 async def resolve_alert(uow: UnitOfWork, *, user: User, request_id: UUID) -> Alert:
