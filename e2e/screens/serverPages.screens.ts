@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { LANGUAGES } from '@/i18n/language';
 
+import { NURSERY_POSITION } from '../../dev/fakes/location';
 import { createAlert, getButton, getHeading, waitForAuthorityRecord } from '../support/alerts';
 import { captureWebPage } from '../support/capture';
 import { expect, test } from '../support/test';
@@ -32,6 +33,20 @@ test('alert link page', async ({ server, createRider, page }) => {
   await expect(getHeading(page, 'This link no longer works')).toBeVisible();
   await captureLanguages(page, link, 'alert-expired');
 });
+
+const LOCATION_BY_STATE = {
+  'at-stop': { ...NURSERY_POSITION, accuracyM: 8, ageMs: 0 },
+  'no-location': null,
+};
+
+for (const [state, location] of Object.entries(LOCATION_BY_STATE)) {
+  test(`alert link page, ${state}`, async ({ server, createRider, page }) => {
+    const sana = await createRider();
+    await createAlert(sana, location);
+    const { link } = await waitForAuthorityRecord(server, sana);
+    await captureLanguages(page, link, `alert-${state}`);
+  });
+}
 
 for (const language of LANGUAGES) {
   test(`account deletion page in ${language}`, async ({ server, createRider, page }) => {

@@ -27,7 +27,7 @@ PAGE_HEADERS = {
 
 
 def isolate_direction(text: str) -> str:
-    """Keep a time or a number left-to-right inside an Urdu sentence."""
+    """Keep a phone number left-to-right inside an Urdu sentence."""
     return f"\u2066{text}\u2069"
 
 

@@ -27,10 +27,10 @@ async def test_mail_holds_the_whole_record(env, mailbox, rider, contact):
     assert mailbox.envelopes[0].rcpt_tos == ["desk@example.invalid"]
     assert {
         f"Number: {rider.phone}",
-        "Location: 24.86070,67.06360 (within 12 m, 0 s ago)",
-        "Nearest stop: 0 m from Stop A stop",
+        "Location: 24.86070,67.06360 (within 12 m, just now)",
+        "Nearest stop: at Stop A stop",
         "The bus she planned to take: P1 to Terminal",
-        "Raised: 12:00 pm, 2027-01-11",
+        "Raised: 12:00 pm, 11 Jan",
     } <= set(lines)
 
 

@@ -1,6 +1,6 @@
 """An authority record as a plain-text mail."""
 
-from datetime import timedelta
+from datetime import datetime, timedelta
 
 from gulrah import phrases
 from gulrah.i18n import Language
@@ -23,17 +23,20 @@ def build_authority_headline(record: AuthorityRecord) -> str:
 
 
 def build_authority_text(record: AuthorityRecord, timezone: str) -> str:
+    def format_time(time: datetime) -> str:
+        return phrases.format_local_time(Language.EN, time, timezone)
+
     lines = [build_authority_headline(record), ""]
     if record.link and not record.resolved_at:
         lines += ["Her latest position, and the button to mark this received:", record.link, ""]
     lines += [f"Name: {record.display_name}", f"Number: {record.phone}"]
     if record.resolved_at:
-        lines.append(f"Ended: {phrases.format_local_time(record.resolved_at, timezone)}")
+        lines.append(f"Ended: {format_time(record.resolved_at)}")
     else:
         lines += list_situation_lines(record)
     lines += [
-        f"Raised: {phrases.format_local_time(record.raised_at, timezone)}",
-        f"Reached Gulrah: {phrases.format_local_time(record.received_at, timezone)}",
+        f"Raised: {format_time(record.raised_at)}",
+        f"Reached Gulrah: {format_time(record.received_at)}",
         f"Alert id: {record.alert_id}",
     ]
     return "\n".join(lines)

@@ -31,6 +31,8 @@ h1 { font-size: 2rem; font-weight: 500; line-height: 1.25; }
 .card > div + div { border-top: 1px solid var(--border); }
 dt, .secondary { color: var(--ink-secondary); font-size: 0.875rem; }
 .emphasis { font-size: 1.125rem; font-weight: 500; }
+/* Styling the first letter of an Urdu word would detach it from the rest. */
+.emphasis:lang(en)::first-letter { text-transform: uppercase; }
 form { display: grid; gap: 12px; }
 label { font-size: 0.875rem; font-weight: 500; margin-bottom: -4px; }
 input, .button { border: 0; border-radius: 8px; font: inherit; min-height: 52px; padding: 12px 16px; width: 100%; }
