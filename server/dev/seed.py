@@ -17,7 +17,10 @@ from gulrah.i18n import Language
 from gulrah.unit_of_work import UnitOfWork
 from gulrah.users.service import find_user_by_phone, upsert_user
 
-SAMPLE_CITY_NAMES = {"karachi": "Karachi", "hyderabad": "Hyderabad"}
+SAMPLE_CITY_NAMES = {
+    "karachi": {"name": "Karachi", "urdu_name": "کراچی"},
+    "hyderabad": {"name": "Hyderabad", "urdu_name": "حیدرآباد"},
+}
 TEST_LOGINS = {"+923005550101": "Sana", "+923005550102": "Amna", "+923005550103": "Hira"}
 
 
@@ -31,23 +34,23 @@ async def seed_database(database: Database, *, server_url: str) -> None:
 
 
 async def seed_city(database: Database, *, city_id: str, server_url: str) -> None:
-    feed_urls: dict[str, str | None] = {
+    settings: dict[str, str | None] = {
+        **SAMPLE_CITY_NAMES[city_id],
         "feed_url": f"{server_url}/dev/feeds/{city_id}/schedule.zip",
         "trip_updates_url": f"{server_url}/dev/feeds/{city_id}/trip-updates.pb",
         "vehicle_positions_url": f"{server_url}/dev/feeds/{city_id}/vehicle-positions.pb",
     }
     async with database.begin() as uow:
         if await uow.session.get(City, city_id):
-            await update_city(uow, city_id=city_id, changes=feed_urls)
+            await update_city(uow, city_id=city_id, changes=settings)
             return
         fields = {
             "id": city_id,
-            "name": SAMPLE_CITY_NAMES[city_id],
             "timezone": "Asia/Karachi",
             "emergency_number": "15",
             "authority_url": f"mailto:desk@{city_id}.invalid",
         }
-        await create_city(uow, config=CityConfig.model_validate(fields | feed_urls))
+        await create_city(uow, config=CityConfig.model_validate(fields | settings))
     with TemporaryDirectory() as directory:
         feed_path = Path(directory, "feed.zip")
         await asyncio.to_thread(feed_path.write_bytes, build_sample_feed(city_id))

@@ -10,6 +10,7 @@ async def test_list_is_public_and_holds_no_secret(env):
         {
             "id": "karachi",
             "name": "Karachi",
+            "nameTranslations": {},
             "emergencyNumber": "15",
             "timezone": "Asia/Karachi",
             "utcOffsetS": 18_000,
@@ -30,6 +31,7 @@ async def test_bounds_come_from_the_feed(env):
 @pytest.mark.parametrize(
     ("field", "value"),
     [
+        ("urdu_name", " "),
         ("timezone", "PKT"),
         ("emergency_number", "police"),
         ("authority_url", "http://desk.example.invalid/alerts"),

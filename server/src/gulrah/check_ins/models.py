@@ -44,6 +44,7 @@ class TripCheckIn(Base):
     trip_start_at: Mapped[datetime]
     route_short_name: Mapped[str]
     headsign: Mapped[str]
+    headsign_translations: Mapped[dict[str, str]] = mapped_column(JSONB, server_default="{}")
     vehicle_label: Mapped[str | None]
 
     destination_stop_sequence: Mapped[int]

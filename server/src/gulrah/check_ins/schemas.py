@@ -34,6 +34,8 @@ class CheckInTrip(ApiModel):
     city_id: str
     route_short_name: str
     headsign: str
+    # Optional in the app's types: a phone may have saved its check-in without it.
+    headsign_translations: dict[str, str] = Field(default_factory=dict)
     vehicle_label: str | None
     destination_name: str
     destination_name_translations: dict[str, str]

@@ -87,6 +87,7 @@ def build_check_in(
         trip_start_at=datetime.fromtimestamp(body.trip_start_epoch, UTC),
         route_short_name=trip.route_short_name,
         headsign=trip.destination,
+        headsign_translations=trip.destination_translations,
         vehicle_label=trip.vehicle_label,
         destination_stop_sequence=destination.stop_sequence,
         destination_name=destination.name,

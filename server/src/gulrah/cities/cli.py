@@ -11,6 +11,7 @@ from gulrah.commands import run_in_transaction
 
 app = typer.Typer(help="Manage cities.", no_args_is_help=True)
 
+URDU_NAME_OPTION = typer.Option(help="The name that the app shows in Urdu; empty removes it.")
 TIMEZONE_OPTION = typer.Option(help="IANA time zone, such as Asia/Karachi.")
 EMERGENCY_NUMBER_OPTION = typer.Option(help="The number that the app dials.")
 AUTHORITY_URL_OPTION = typer.Option(help="Where alerts go: an https: webhook or a mailto: address.")
@@ -26,6 +27,7 @@ def add_city(
     emergency_number: Annotated[str, EMERGENCY_NUMBER_OPTION],
     authority_url: Annotated[str, AUTHORITY_URL_OPTION],
     feed_url: Annotated[str, FEED_URL_OPTION],
+    urdu_name: Annotated[str | None, URDU_NAME_OPTION] = None,
     trip_updates_url: Annotated[str | None, REALTIME_URL_OPTION] = None,
     vehicle_positions_url: Annotated[str | None, REALTIME_URL_OPTION] = None,
 ) -> None:
@@ -36,6 +38,7 @@ def add_city(
             config=CityConfig(
                 id=city_id,
                 name=name,
+                urdu_name=urdu_name or None,
                 timezone=timezone,
                 emergency_number=emergency_number,
                 authority_url=authority_url,
@@ -52,6 +55,7 @@ def add_city(
 def update_city(
     city_id: str,
     name: str | None = None,
+    urdu_name: Annotated[str | None, URDU_NAME_OPTION] = None,
     timezone: Annotated[str | None, TIMEZONE_OPTION] = None,
     emergency_number: Annotated[str | None, EMERGENCY_NUMBER_OPTION] = None,
     authority_url: Annotated[str | None, AUTHORITY_URL_OPTION] = None,
@@ -62,6 +66,7 @@ def update_city(
     """Change the given settings of a city."""
     options = {
         "name": name,
+        "urdu_name": urdu_name,
         "timezone": timezone,
         "emergency_number": emergency_number,
         "authority_url": authority_url,

@@ -8,6 +8,7 @@ class City(Base):
 
     id: Mapped[str] = mapped_column(primary_key=True)
     name: Mapped[str]
+    urdu_name: Mapped[str | None]
     timezone: Mapped[str]
     emergency_number: Mapped[str]
     authority_url: Mapped[str]

@@ -10,6 +10,7 @@ LOOPBACK_HOSTS = {"localhost", "127.0.0.1", "[::1]"}
 MAILTO_PATTERN = re.compile(r"mailto:[^@\s,?<>]+@[^@\s,?<>]+")
 
 CityId = Annotated[str, StringConstraints(pattern=r"^[a-z0-9][a-z0-9_-]*$", max_length=40)]
+CityName = Annotated[str, StringConstraints(pattern=r"^[^\x00-\x1f]+$", max_length=60)]
 
 
 def check_timezone(timezone: str) -> str:
@@ -48,7 +49,8 @@ class CityConfig(BaseModel):
     model_config = ConfigDict(str_strip_whitespace=True, from_attributes=True)
 
     id: CityId
-    name: Annotated[str, StringConstraints(pattern=r"^[^\x00-\x1f]+$", max_length=60)]
+    name: CityName
+    urdu_name: CityName | None = None
     timezone: Annotated[str, AfterValidator(check_timezone)]
     emergency_number: Annotated[str, StringConstraints(pattern=r"^\+?[0-9]{2,15}$")]
     authority_url: Annotated[str, AfterValidator(check_authority_url)]
@@ -71,12 +73,14 @@ class UtcOffsetChange(ApiModel):
 
 
 class CityRead(ApiModel):
+    """The optional fields are always sent, but a phone may have saved a city without them."""
+
     id: str
     name: str
+    name_translations: dict[str, str] = Field(default_factory=dict)
     emergency_number: str
     timezone: str
     utc_offset_s: int = Field(description="The offset at the time of the response.")
-    # The default makes it optional in the app's types: a phone may have saved a city without it.
     utc_offset_change: UtcOffsetChange | None = Field(
         None, description="A change of the clocks in the last day, else the next within a year."
     )

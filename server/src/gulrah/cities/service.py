@@ -10,6 +10,7 @@ from gulrah.cities.models import City
 from gulrah.cities.schemas import Bounds, CityConfig, CityRead
 from gulrah.cities.utc_offsets import find_utc_offset_change, get_utc_offset_s
 from gulrah.errors import ApiError, ErrorCode, NotFoundError
+from gulrah.i18n import Language
 from gulrah.unit_of_work import UnitOfWork
 
 # An overdue trip shows times that have passed, and an offline phone keeps a city for months.
@@ -51,6 +52,7 @@ def build_city_read(city: City, now: datetime) -> CityRead:
     return CityRead(
         id=city.id,
         name=city.name,
+        name_translations={Language.UR: city.urdu_name} if city.urdu_name else {},
         emergency_number=city.emergency_number,
         timezone=city.timezone,
         utc_offset_s=get_utc_offset_s(int(now.timestamp()), timezone),
