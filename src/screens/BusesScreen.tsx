@@ -5,14 +5,15 @@ import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { NetworkView } from '@/features/buses/NetworkView';
 import { StopDirectory } from '@/features/buses/StopDirectory';
+import { useCityName } from '@/hooks/useCityName';
 import { useCityNetwork } from '@/hooks/useCityNetwork';
 import { useCurrentCity } from '@/hooks/useCurrentCity';
 
 export function BusesScreen(): ReactElement {
   const { t } = useTranslation();
-  const city = useCurrentCity();
+  const cityName = useCityName(useCurrentCity()?.id);
   const query = useCityNetwork();
-  const subtitle = city && t('buses.subtitle', { city: city.name });
+  const subtitle = cityName && t('buses.subtitle', { city: cityName });
 
   return (
     <Screen header={<ScreenHeader title={t('buses.title')} subtitle={subtitle} />}>

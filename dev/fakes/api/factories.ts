@@ -20,6 +20,7 @@ const HOUR_MS = 3_600_000;
 export const KARACHI: City = {
   id: 'karachi',
   name: 'Karachi',
+  nameTranslations: { ur: 'کراچی' },
   emergencyNumber: '15',
   timezone: 'Asia/Karachi',
   utcOffsetS: 18_000,
@@ -31,6 +32,7 @@ export const HYDERABAD: City = {
   ...KARACHI,
   id: 'hyderabad',
   name: 'Hyderabad',
+  nameTranslations: { ur: 'حیدرآباد' },
   emergencyNumber: '1122',
   bounds: { minLat: 25.3, maxLat: 25.5, minLng: 68.2, maxLng: 68.5 },
 };
@@ -140,6 +142,7 @@ function createCheckInTrip() {
     cityId: KARACHI.id,
     routeShortName: 'R1',
     headsign: 'Tower',
+    headsignTranslations: {},
     vehicleLabel: null,
     destinationName: 'Tower',
     destinationNameTranslations: {},

@@ -11,6 +11,7 @@ import { CountdownRing } from '@/features/alerts/CountdownRing';
 import { HeaderAlertButton } from '@/features/alerts/HeaderAlertButton';
 import { formatAudience } from '@/features/alerts/recipients';
 import { useAcceptedContacts } from '@/features/sharing/useAcceptedContacts';
+import { useCityName } from '@/hooks/useCityName';
 import { useCurrentCity } from '@/hooks/useCurrentCity';
 import { colors } from '@/theme/colors';
 import { spacing } from '@/theme/metrics';
@@ -34,7 +35,7 @@ export function CountdownView({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { data: contacts } = useAcceptedContacts();
-  const recipients = formatAudience(t, contacts, useCurrentCity()?.name);
+  const recipients = formatAudience(t, contacts, useCityName(useCurrentCity()?.id));
   const [shownAtMs] = useState(Date.now);
 
   function runUnlessGuarded(action: () => void): void {

@@ -28,6 +28,7 @@ import { ResolveButton } from '@/features/alerts/ResolveButton';
 import { useHapticCue } from '@/features/alerts/useHapticCue';
 import { useAcceptedContacts } from '@/features/sharing/useAcceptedContacts';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useCityName } from '@/hooks/useCityName';
 import { useConnectionStatus } from '@/hooks/useConnectionStatus';
 import { useCurrentCity } from '@/hooks/useCurrentCity';
 import { useCurrentLocation } from '@/hooks/useCurrentLocation';
@@ -53,7 +54,7 @@ export function OpenAlertView({ alert, onResolve }: OpenAlertViewProps): ReactEl
   const connectionStatus = useConnectionStatus();
   const isSignedOut = useSession().status === 'signedOut';
   const emergencyNumber = useEmergencyNumber();
-  const city = useCurrentCity();
+  const cityName = useCityName(useCurrentCity()?.id);
   const { data: contacts } = useAcceptedContacts();
   const { data: incomingAlerts = [] } = useIncomingAlerts();
   const isShortScreen = useIsShortScreen();
@@ -70,7 +71,7 @@ export function OpenAlertView({ alert, onResolve }: OpenAlertViewProps): ReactEl
   });
   const recipients = isSent
     ? listRecipients(alert.deliveries)
-    : listExpectedRecipients(contacts ?? [], city?.name, 'waiting');
+    : listExpectedRecipients(contacts ?? [], cityName, 'waiting');
   const phones = contacts?.map(({ phone }) => phone) ?? [];
   const statuses = recipients.map(
     (recipient) => `${formatRecipientName(t, recipient)}, ${formatRecipientStatus(t, recipient)}`,

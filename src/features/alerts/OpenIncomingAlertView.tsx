@@ -88,7 +88,7 @@ export function OpenIncomingAlertView({ alert }: { alert: IncomingAlert }): Reac
           <Row
             icon="bus-outline"
             title={t('alerts.incoming.plannedBus')}
-            subtitle={formatPlannedBus(t, plannedBus)}
+            subtitle={formatPlannedBus(t, language, plannedBus)}
           />
         )}
       </RowGroup>

@@ -13,6 +13,7 @@ import { listExpectedRecipients } from '@/features/alerts/recipients';
 import { ResolveButton } from '@/features/alerts/ResolveButton';
 import { useAcceptedContacts } from '@/features/sharing/useAcceptedContacts';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useCityName } from '@/hooks/useCityName';
 import { useCurrentCity } from '@/hooks/useCurrentCity';
 import { useCurrentLocation } from '@/hooks/useCurrentLocation';
 import { useToast } from '@/hooks/useToast';
@@ -22,7 +23,7 @@ export function PracticeAlertView(): ReactElement {
   const navigation = useNavigation();
   const showToast = useToast();
   const location = useCurrentLocation();
-  const city = useCurrentCity();
+  const cityName = useCityName(useCurrentCity()?.id);
   const { data: contacts } = useAcceptedContacts();
   useAnnouncement(t('alerts.practice.activeTitle'));
 
@@ -51,7 +52,7 @@ export function PracticeAlertView(): ReactElement {
       <OpenAlertBanner />
       <AlertLocationCard location={location} />
       <RecipientList
-        recipients={listExpectedRecipients(contacts ?? [], city?.name, 'practice')}
+        recipients={listExpectedRecipients(contacts ?? [], cityName, 'practice')}
         isComplete={contacts !== undefined}
       />
     </Screen>

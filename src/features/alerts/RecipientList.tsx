@@ -12,6 +12,7 @@ import {
   type Recipient,
   type RecipientStatus,
 } from '@/features/alerts/recipients';
+import { useCityNameReader } from '@/hooks/useCityName';
 import type { Tone } from '@/theme/colors';
 
 const BADGES: Record<RecipientStatus, { tone: Tone; icon: IconName }> = {
@@ -33,6 +34,7 @@ interface RecipientListProps {
 /** Contacts and authorities are separate cards, so that neither's status reads as the other's. */
 export function RecipientList({ recipients, isComplete }: RecipientListProps): ReactElement {
   const { t } = useTranslation();
+  const getCityName = useCityNameReader();
   const contacts = recipients.filter(({ type }) => type === 'contact');
   const authorities = recipients.filter(({ type }) => type === 'authority');
 
@@ -44,7 +46,7 @@ export function RecipientList({ recipients, isComplete }: RecipientListProps): R
         icon={isAuthority ? 'shield-outline' : undefined}
         leading={<Avatar name={recipient.name} />}
         title={formatRecipientName(t, recipient)}
-        subtitle={isAuthority ? recipient.name : undefined}
+        subtitle={isAuthority ? (getCityName(recipient.id) ?? recipient.name) : undefined}
         trailing={
           <Badge {...BADGES[recipient.status]} label={formatRecipientStatus(t, recipient)} />
         }

@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import { formatAge, formatDistance, formatTime } from '@/lib/format';
+import { getHeadsign } from '@/lib/headsign';
 import { getStopName } from '@/lib/stopName';
 import type { IncomingAlert } from '@/services/api/types';
 
@@ -29,9 +30,11 @@ export function formatNearestStop(
 
 export function formatPlannedBus(
   t: TFunction,
-  { routeShortName, headsign, vehicleLabel }: NonNullable<IncomingAlert['plannedBus']>,
+  language: string,
+  bus: NonNullable<IncomingAlert['plannedBus']>,
 ): string {
-  const route = { routeName: routeShortName, destination: headsign };
+  const { routeShortName, vehicleLabel } = bus;
+  const route = { routeName: routeShortName, destination: getHeadsign(bus, language) };
   return vehicleLabel
     ? t('alerts.incoming.busWithVehicle', { ...route, vehicleLabel })
     : t('alerts.incoming.bus', route);

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryView } from '@/components/ui/QueryView';
 import { SkeletonRows } from '@/components/ui/SkeletonRows';
+import { useCityName } from '@/hooks/useCityName';
 import type { CityNetwork, CityNetworkQuery } from '@/hooks/useCityNetwork';
 
 interface NetworkViewProps {
@@ -15,6 +16,7 @@ interface NetworkViewProps {
 /** The states of the stop list, including a city whose timetable has not been imported. */
 export function NetworkView({ query, children, isCompact }: NetworkViewProps): ReactElement {
   const { t } = useTranslation();
+  const cityName = useCityName(query.data?.city.id);
   const skeleton = <SkeletonRows rowCount={isCompact ? 1 : 5} />;
   return (
     <QueryView query={query} skeleton={skeleton} isCompact={isCompact}>
@@ -24,7 +26,7 @@ export function NetworkView({ query, children, isCompact }: NetworkViewProps): R
         ) : (
           <EmptyState
             icon="bus-outline"
-            title={t('buses.noTimetable.title', { city: network.city.name })}
+            title={t('buses.noTimetable.title', { city: cityName })}
             message={t('buses.noTimetable.message')}
             isCompact={isCompact}
           />

@@ -9,7 +9,9 @@ import { Field } from '@/components/ui/Field';
 import { QueryView } from '@/components/ui/QueryView';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { useCities } from '@/hooks/useCities';
+import { useCityNameReader } from '@/hooks/useCityName';
 import { useLanguage } from '@/hooks/useLanguage';
+import { getScript } from '@/i18n/bidi';
 import type { ProfileValues } from '@/lib/validation';
 import { colors, foregroundColors } from '@/theme/colors';
 import { borderWidth, radius, size, spacing } from '@/theme/metrics';
@@ -20,8 +22,9 @@ export function CityPicker({ control }: { control: Control<ProfileValues> }): Re
   const { direction } = useLanguage();
   const cities = useCities();
   const { field, fieldState } = useController({ control, name: 'cityId' });
-  const isUrduText = direction === 'rtl' && field.value === '';
-  const { fontFamily, fontSize } = getFontStyle('body', isUrduText ? 'arabic' : 'latin');
+  const getCityName = useCityNameReader();
+  const script = getScript(getCityName(field.value) ?? null, direction);
+  const { fontFamily, fontSize } = getFontStyle('body', script);
 
   return (
     <Field
@@ -55,7 +58,7 @@ export function CityPicker({ control }: { control: Control<ProfileValues> }): Re
             >
               <Picker.Item value="" label={t('auth.profile.cityPlaceholder')} />
               {cityList.map((city) => (
-                <Picker.Item key={city.id} value={city.id} label={city.name} />
+                <Picker.Item key={city.id} value={city.id} label={getCityName(city.id)} />
               ))}
             </Picker>
           </View>

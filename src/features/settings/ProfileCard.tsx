@@ -8,7 +8,7 @@ import { QueryView } from '@/components/ui/QueryView';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SkeletonRows } from '@/components/ui/SkeletonRows';
-import { useCities } from '@/hooks/useCities';
+import { useCityName } from '@/hooks/useCityName';
 import { useQueuedWrites } from '@/hooks/useQueuedWrites';
 import { useUser } from '@/hooks/useUser';
 
@@ -16,7 +16,7 @@ export function ProfileCard(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const user = useUser();
-  const cityName = useCities().data?.find(({ id }) => id === user.data?.cityId)?.name;
+  const cityName = useCityName(user.data?.cityId);
   const isWaiting = useQueuedWrites('updateProfile').length > 0;
 
   return (

@@ -5,6 +5,7 @@ import { StatusHeader } from '@/components/layout/StatusHeader';
 import { Button } from '@/components/ui/Button';
 import { formatGreeting } from '@/features/sharing/greeting';
 import { useAcceptedContacts } from '@/features/sharing/useAcceptedContacts';
+import { useCityName } from '@/hooks/useCityName';
 import { useConnectionStatus } from '@/hooks/useConnectionStatus';
 import { useCurrentCity } from '@/hooks/useCurrentCity';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
@@ -16,7 +17,7 @@ const GREETING_REFRESH_INTERVAL_MS = 60_000;
 
 export function GreetingHeader({ onShare }: { onShare: () => void }): ReactElement {
   const { t } = useTranslation();
-  const city = useCurrentCity();
+  const cityName = useCityName(useCurrentCity()?.id);
   const { data: user } = useUser();
   const { data: contacts } = useAcceptedContacts();
   const { isStopWaiting } = useOutgoingShares();
@@ -35,7 +36,7 @@ export function GreetingHeader({ onShare }: { onShare: () => void }): ReactEleme
 
   return (
     <StatusHeader
-      overline={city?.name}
+      overline={cityName}
       title={shortTitle ?? formatGreeting(t, hour, user?.displayName)}
       subtitle={getSubtitle()}
       action={

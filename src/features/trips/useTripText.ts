@@ -2,8 +2,10 @@ import { useTranslation } from 'react-i18next';
 
 import { useBusText } from '@/features/buses/useBusText';
 import { useCities } from '@/hooks/useCities';
+import { useLanguage } from '@/hooks/useLanguage';
 import { formatCityTime } from '@/lib/cityTime';
 import type { Instant } from '@/lib/format';
+import { getHeadsign } from '@/lib/headsign';
 import type { OwnCheckIn, WatchedCheckIn } from '@/services/api/types';
 
 interface TripText {
@@ -17,12 +19,13 @@ interface TripText {
 
 export function useTripText(checkIn: OwnCheckIn | WatchedCheckIn): TripText {
   const { t } = useTranslation();
+  const { language } = useLanguage();
   const { getName } = useBusText();
   const city = useCities().data?.find(({ id }) => id === checkIn.cityId);
   return {
     bus: t('buses.routeToDestination', {
       route: checkIn.routeShortName,
-      destination: checkIn.headsign,
+      destination: getHeadsign(checkIn, language),
     }),
     destination: getName({
       name: checkIn.destinationName,

@@ -16,5 +16,5 @@ it('names no stop when none is near', () => {
 it('leaves out an unknown vehicle', () => {
   const bus = { routeShortName: 'P1', headsign: 'Tower', vehicleLabel: null };
 
-  expect(formatPlannedBus(t, bus)).toBe('P1 to Tower');
+  expect(formatPlannedBus(t, 'en', bus)).toBe('P1 to Tower');
 });
