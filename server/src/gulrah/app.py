@@ -100,12 +100,7 @@ def create_app(
     )
     app.state.context = context
     app.state.dispatcher = Dispatcher(context, COMPOSERS)
-    # FastAPI's own instance is the outermost, so its 500 would lack the server time.
-    app.add_middleware(ServerErrorMiddleware, handler=handle_unexpected_error)
-    app.add_middleware(BodyLimitMiddleware)
-    if settings.requests_per_minute:
-        app.add_middleware(RateLimitMiddleware, context=context)
-    app.add_middleware(ResponseHeadersMiddleware, clock=clock)
+    add_middleware(app, context)
     add_error_handlers(app)
     app.include_router(create_api_router())
     app.include_router(alert_page_router)
@@ -113,6 +108,16 @@ def create_app(
     add_socket_handlers(context, SOCKET_EVENTS)
     app.mount("/socket.io", socketio.ASGIApp(context.gateway.server, socketio_path=None))
     return app
+
+
+def add_middleware(app: FastAPI, context: AppContext) -> None:
+    """Each middleware wraps those that were added before it."""
+    # FastAPI's own instance is the outermost, so its 500 would lack the server time.
+    app.add_middleware(ServerErrorMiddleware, handler=handle_unexpected_error)
+    app.add_middleware(BodyLimitMiddleware)
+    if context.settings.requests_per_minute:
+        app.add_middleware(RateLimitMiddleware, context=context)
+    app.add_middleware(ResponseHeadersMiddleware, clock=context.database.clock)
 
 
 def create_api_router() -> APIRouter:

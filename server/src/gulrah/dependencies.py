@@ -8,7 +8,8 @@ from fastapi import Depends, Request
 from fastapi.requests import HTTPConnection
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
-from gulrah.auth.sessions import authenticate_session, decode_token
+from gulrah.auth.sessions import authenticate_session
+from gulrah.auth.tokens import decode_token
 from gulrah.context import AppContext
 from gulrah.database import Workload
 from gulrah.errors import ApiError, ErrorCode

@@ -1,5 +1,7 @@
 """Turns every failure of a request into an `ErrorBody` response."""
 
+from collections.abc import Mapping
+
 import structlog
 from fastapi import FastAPI, Request, Response
 from fastapi.exceptions import RequestValidationError
@@ -16,16 +18,22 @@ ERROR_CODE_BY_STATUS = {404: ErrorCode.NOT_FOUND, 413: ErrorCode.BODY_TOO_LARGE}
 OUTAGE_SQLSTATE_CLASSES = ("08", "53", "57")
 
 
+def build_json_response(
+    body: ErrorBody, status_code: int, headers: Mapping[str, str] | None = None
+) -> Response:
+    return JSONResponse(body.model_dump(exclude_none=True), status_code, headers)
+
+
 def build_error_response(error: ApiError) -> Response:
     retry_after_s = error.body.retry_after_s
     headers = {"Retry-After": str(retry_after_s)} if retry_after_s else None
-    return JSONResponse(error.body.model_dump(exclude_none=True), error.status_code, headers)
+    return build_json_response(error.body, error.status_code, headers)
 
 
 async def handle_unexpected_error(_request: Request, _error: Exception) -> Response:
     """Starlette raises the error again after this response, and the server logs it."""
     body = ErrorBody(code=ErrorCode.SERVICE_UNAVAILABLE, message="the request failed")
-    return JSONResponse(body.model_dump(exclude_none=True), 500)
+    return build_json_response(body, 500)
 
 
 def add_error_handlers(app: FastAPI) -> None:
@@ -43,7 +51,7 @@ def add_error_handlers(app: FastAPI) -> None:
     async def handle_http_error(_request: Request, error: HTTPException) -> Response:
         code = ERROR_CODE_BY_STATUS.get(error.status_code, ErrorCode.INVALID_INPUT)
         body = ErrorBody(code=code, message=error.detail)
-        return JSONResponse(body.model_dump(exclude_none=True), error.status_code, error.headers)
+        return build_json_response(body, error.status_code, error.headers)
 
     @app.exception_handler(OSError)
     async def handle_connect_error(_request: Request, error: Exception) -> Response:

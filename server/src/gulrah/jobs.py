@@ -21,18 +21,25 @@ class Job:
     # An exclusive job runs in one process at a time. The others serve their own process.
     is_exclusive: bool = True
 
+    @property
+    def name(self) -> str:
+        return self.run.__name__
+
 
 async def run_job(context: AppContext, job: Job) -> None:
-    name = job.run.__name__
     try:
-        if not job.is_exclusive:
+        if job.is_exclusive:
+            await run_unless_locked(context, job)
+        else:
             await job.run(context)
-            return
-        async with context.database.try_advisory_lock(f"job:{name}") as is_acquired:
-            if is_acquired:
-                await job.run(context)
     except Exception:
-        logger.exception("job_failed", job=name)
+        logger.exception("job_failed", job=job.name)
+
+
+async def run_unless_locked(context: AppContext, job: Job) -> None:
+    async with context.database.try_advisory_lock(f"job:{job.name}") as is_acquired:
+        if is_acquired:
+            await job.run(context)
 
 
 @asynccontextmanager
@@ -51,7 +58,7 @@ async def run_scheduler(context: AppContext, jobs: Iterable[Job]) -> AsyncIterat
             start_job,
             "interval",
             args=(job,),
-            name=job.run.__name__,
+            name=job.name,
             seconds=job.interval_s,
             next_run_time=datetime.now(UTC),
             misfire_grace_time=None,  # A late run still happens; the default drops it after 1 s.

@@ -6,7 +6,7 @@ from starlette.exceptions import HTTPException
 from starlette.requests import HTTPConnection
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
-from gulrah.auth.sessions import decode_token
+from gulrah.auth.tokens import decode_token
 from gulrah.clock import Clock
 from gulrah.context import AppContext
 from gulrah.dependencies import get_client_address

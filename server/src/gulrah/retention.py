@@ -1,4 +1,4 @@
-"""Deletes what has expired. Reads enforce each expiry too, so a late run reveals nothing."""
+"""Deletes what has expired. Reads enforce expiry too, so a late run reveals no position."""
 
 from gulrah.alerts.service import erase_expired_alert_data
 from gulrah.auth.codes import delete_expired_codes
@@ -8,7 +8,8 @@ from gulrah.contacts.service import delete_expired_requests
 from gulrah.context import AppContext
 from gulrah.notifications.service import delete_expired_notifications
 from gulrah.rate_limits import delete_expired_rate_limit_events
-from gulrah.sharing.service import delete_expired_points, end_expired_shares
+from gulrah.sharing.points import delete_expired_points
+from gulrah.sharing.service import end_expired_shares
 
 RETENTION_STEPS = (
     end_expired_shares,

@@ -1,6 +1,6 @@
+from gulrah.notifications.claims import claim_due_notifications
 from gulrah.notifications.dispatcher import LEASE
 from gulrah.notifications.models import Channel
-from gulrah.notifications.service import claim_due_notifications
 from tests.support.environment import Environment
 from tests.support.sockets import wait_until
 

@@ -11,7 +11,8 @@ from sqlalchemy import func, select
 from dev.fakes import FakeAuthorityChannel, FakeClock, FakePushSender, FakeSmsSender
 from dev.settings import create_dev_settings
 from gulrah.app import create_app
-from gulrah.auth.sessions import create_session, encode_token, set_push_token
+from gulrah.auth.sessions import create_session, set_push_token
+from gulrah.auth.tokens import encode_token
 from gulrah.cities.schemas import CityConfig
 from gulrah.cities.service import create_city
 from gulrah.i18n import Language

@@ -1,4 +1,4 @@
-"""Notifies an alert's recipients and tracks the state of each delivery."""
+"""Creates an alert's deliveries and notifies their recipients."""
 
 from collections.abc import Collection, Sequence
 from datetime import timedelta
@@ -11,11 +11,11 @@ from gulrah.alerts.queries import (
     build_alert_read,
     build_incoming_alert,
     find_open_alert,
+    get_contact_ids,
     list_deliveries,
 )
 from gulrah.alerts.schemas import AlertResolvedEvent, DeliveryState
 from gulrah.contacts.queries import get_accepted_link_ids
-from gulrah.errors import NotFoundError
 from gulrah.notifications.models import Channel, Notification, NotificationKind
 from gulrah.notifications.service import (
     Subject,
@@ -24,7 +24,6 @@ from gulrah.notifications.service import (
     enqueue_push_and_text,
 )
 from gulrah.unit_of_work import UnitOfWork
-from gulrah.users.service import lock_users
 
 ACKNOWLEDGEMENT_TIMEOUT = timedelta(seconds=30)
 
@@ -39,6 +38,17 @@ async def notify_recipients(
         Notification.rider_id == alert.user_id,
         Notification.kind != NotificationKind.CONTACT_REQUEST,
     )
+    deliveries = await build_deliveries(uow, alert=alert, excluded_link_ids=excluded_link_ids)
+    await queue_deliveries(uow, alert=alert, deliveries=deliveries)
+    # Nobody has acknowledged yet, so every recipient sees the same.
+    incoming_alert = await build_incoming_alert(uow, delivery=deliveries[0])
+    uow.publish("alert:new", incoming_alert, to=get_contact_ids(deliveries))
+
+
+async def build_deliveries(
+    uow: UnitOfWork, *, alert: Alert, excluded_link_ids: Collection[UUID]
+) -> list[AlertDelivery]:
+    """Return the alert's deliveries, and a new one for each recipient who has none."""
     deliveries = list(await list_deliveries(uow, alert_id=alert.id))
     skipped_link_ids = {*excluded_link_ids, *(delivery.contact_link_id for delivery in deliveries)}
     link_ids = await get_accepted_link_ids(uow, user_id=alert.user_id)
@@ -49,12 +59,7 @@ async def notify_recipients(
     ]
     if all(delivery.city_id != alert.city_id for delivery in deliveries):
         deliveries.append(AlertDelivery(alert_id=alert.id, city_id=alert.city_id))
-    await queue_deliveries(uow, alert=alert, deliveries=deliveries)
-
-    # Nobody has acknowledged yet, so every recipient sees the same.
-    incoming_alert = await build_incoming_alert(uow, delivery=deliveries[0])
-    contact_ids = [delivery.contact_user_id for delivery in deliveries if delivery.contact_user_id]
-    uow.publish("alert:new", incoming_alert, to=contact_ids)
+    return deliveries
 
 
 async def remove_contact_deliveries(
@@ -115,9 +120,8 @@ async def notify_resolution(uow: UnitOfWork, *, alert: Alert) -> None:
         is_texted = delivery.channel is Channel.SMS or (delivery.id, Channel.SMS) in attempts
         text_delay = timedelta() if is_texted else None
         enqueue_notification(uow, NotificationKind.ALERT_RESOLVED, alert, delivery, text_delay)
-    contact_ids = [delivery.contact_user_id for delivery in deliveries if delivery.contact_user_id]
     event = AlertResolvedEvent(alert_id=alert.id)
-    uow.publish("alert:resolved", event, to=[alert.user_id, *contact_ids])
+    uow.publish("alert:resolved", event, to=[alert.user_id, *get_contact_ids(deliveries)])
 
 
 def is_in_initial_state(alert: Alert, delivery: AlertDelivery) -> bool:
@@ -139,43 +143,6 @@ def enqueue_notification(
         )
     else:
         enqueue_authority_record(uow, kind, subject)
-
-
-async def record_delivery_outcome(
-    uow: UnitOfWork, *, notification: Notification, is_delivered: bool
-) -> None:
-    delivery = await uow.session.get(AlertDelivery, notification.alert_delivery_id)
-    if delivery is None:
-        return  # The contact was removed during the attempt.
-    previous = (delivery.state, delivery.channel)
-    # A text stays on record, because it decides how she is told that the rider is safe.
-    if is_delivered and delivery.channel is not Channel.SMS:
-        delivery.channel = notification.channel
-    if delivery.state is DeliveryState.ACKNOWLEDGED:
-        return
-    if is_delivered:
-        delivery.state = DeliveryState.DELIVERED
-    elif delivery.state is DeliveryState.QUEUED:
-        delivery.state = DeliveryState.FAILED
-    if (delivery.state, delivery.channel) != previous:
-        delivery.updated_at = uow.now
-        alert = await uow.session.get_one(Alert, delivery.alert_id)
-        await publish_to_rider(uow, "alert:update", alert=alert)
-
-
-async def acknowledge_delivery(uow: UnitOfWork, *, delivery: AlertDelivery) -> None:
-    """Record that the recipient has seen the alert, and stop sending it to her."""
-    alert = await uow.session.get_one(Alert, delivery.alert_id)
-    await lock_users(uow, user_ids=[alert.user_id])
-    if not await uow.session.get(AlertDelivery, delivery.id, populate_existing=True):
-        raise NotFoundError("alert")
-    await uow.session.refresh(alert)
-    if alert.resolved_at or delivery.state is DeliveryState.ACKNOWLEDGED:
-        return
-    delivery.state = DeliveryState.ACKNOWLEDGED
-    delivery.updated_at = uow.now
-    await cancel_notifications(uow, Notification.alert_delivery_id == delivery.id)
-    await publish_to_rider(uow, "alert:ack", alert=alert)
 
 
 async def publish_to_rider(uow: UnitOfWork, event_name: str, *, alert: Alert) -> None:

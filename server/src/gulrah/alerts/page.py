@@ -6,9 +6,9 @@ from fastapi import APIRouter, Response
 from fastapi.responses import HTMLResponse, RedirectResponse
 
 from gulrah import phrases
-from gulrah.alerts.deliveries import acknowledge_delivery
 from gulrah.alerts.links import find_delivery_by_token
 from gulrah.alerts.models import Alert, AlertDelivery
+from gulrah.alerts.outcomes import acknowledge_delivery
 from gulrah.alerts.queries import build_incoming_alert
 from gulrah.auth.phones import format_phone
 from gulrah.cities.service import get_city

@@ -70,8 +70,7 @@ async def list_deliveries(uow: UnitOfWork, *, alert_id: UUID) -> Sequence[AlertD
     return (await uow.session.scalars(statement)).all()
 
 
-async def list_contact_recipient_ids(uow: UnitOfWork, *, alert_id: UUID) -> list[UUID]:
-    deliveries = await list_deliveries(uow, alert_id=alert_id)
+def get_contact_ids(deliveries: Sequence[AlertDelivery]) -> list[UUID]:
     return [delivery.contact_user_id for delivery in deliveries if delivery.contact_user_id]
 
 

@@ -3,7 +3,7 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
-from gulrah.alerts import deliveries, queries, service
+from gulrah.alerts import outcomes, queries, service
 from gulrah.alerts.schemas import AlertCreate, AlertRead, IncomingAlert, OpenAlerts
 from gulrah.auth.sessions import authenticate_session
 from gulrah.context import AppContext
@@ -59,5 +59,5 @@ async def get_incoming_alert(
 @router.post("/incoming/{alert_id}/acknowledge")
 async def acknowledge_alert(alert_id: UUID, uow: UnitOfWorkDep, user: CurrentUser) -> IncomingAlert:
     delivery = await queries.get_contact_delivery(uow, alert_id=alert_id, user_id=user.id)
-    await deliveries.acknowledge_delivery(uow, delivery=delivery)
+    await outcomes.acknowledge_delivery(uow, delivery=delivery)
     return await queries.build_incoming_alert(uow, delivery=delivery)

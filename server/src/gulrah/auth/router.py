@@ -1,7 +1,7 @@
 from fastapi import APIRouter
 
 from gulrah.alerts.queries import require_no_open_alert
-from gulrah.auth import codes, sessions
+from gulrah.auth import codes, sessions, tokens
 from gulrah.auth.phones import format_phone, parse_phone
 from gulrah.auth.schemas import CodeCreate, CodeRead, SessionCreate, SessionRead
 from gulrah.dependencies import ClientAddress, ContextDep, CurrentUser, UnitOfWorkDep
@@ -36,7 +36,7 @@ async def sign_in(body: SessionCreate, context: ContextDep) -> SessionRead:
         await stop_all_sharing(uow, user_id=user.id)
         auth_session = await sessions.create_session(uow, user_id=user.id)
     return SessionRead(
-        token=sessions.encode_token(context.settings, auth_session.id),
+        token=tokens.encode_token(context.settings, auth_session.id),
         user=UserRead.model_validate(user),
     )
 

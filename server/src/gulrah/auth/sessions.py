@@ -1,22 +1,18 @@
-"""Sign-in sessions and the tokens that name them."""
+"""Sign-in sessions."""
 
 from collections.abc import Collection
 from datetime import timedelta
 from uuid import UUID
 
-import jwt
 from sqlalchemy import ARRAY, Uuid, any_, bindparam, delete, literal, select, update
 
 from gulrah.auth.models import AuthSession
 from gulrah.errors import ApiError, ErrorCode
-from gulrah.hashing import compute_keyed_hash
-from gulrah.settings import Settings
 from gulrah.unit_of_work import UnitOfWork
 from gulrah.users.models import PushPlatform, User
 
 SESSION_IDLE_TIMEOUT = timedelta(days=90)
 LAST_USED_RESOLUTION = timedelta(hours=1)
-TOKEN_ALGORITHM = "HS256"
 
 # Statements that every point runs are built once: building costs about as much as executing.
 SELECT_SESSION_USER = (
@@ -27,24 +23,6 @@ SELECT_SESSION_USER = (
 SELECT_SESSION_IDS = select(AuthSession.user_id, AuthSession.id).where(
     AuthSession.user_id == any_(bindparam("user_ids", type_=ARRAY(Uuid)))
 )
-
-
-def get_signing_key(settings: Settings) -> jwt.Key:
-    key = compute_keyed_hash(settings, "signing_key", "session_token")
-    return jwt.Key.load(key, TOKEN_ALGORITHM)
-
-
-def encode_token(settings: Settings, session_id: UUID) -> str:
-    return jwt.encode({"sid": str(session_id)}, get_signing_key(settings), TOKEN_ALGORITHM)
-
-
-def decode_token(settings: Settings, token: str) -> UUID:
-    """Return the id of the session that `token` names."""
-    try:
-        claims = jwt.decode(token, get_signing_key(settings), [TOKEN_ALGORITHM])
-    except (jwt.InvalidTokenError, UnicodeError):
-        raise ApiError(ErrorCode.UNAUTHORIZED, "the token is invalid") from None
-    return UUID(claims["sid"])
 
 
 async def create_session(uow: UnitOfWork, *, user_id: UUID) -> AuthSession:

@@ -7,12 +7,12 @@ from functools import partial
 
 import structlog
 
-from gulrah.alerts.deliveries import record_delivery_outcome
+from gulrah.alerts.outcomes import record_delivery_outcome
 from gulrah.auth.sessions import find_session
 from gulrah.context import AppContext
 from gulrah.database import Workload
 from gulrah.i18n import Language
-from gulrah.notifications import service
+from gulrah.notifications import claims
 from gulrah.notifications.composers import Composer, ComposeRequest, UserMessage
 from gulrah.notifications.models import Channel, Notification, NotificationKind
 from gulrah.notifications.senders import SEND_TIMEOUT_S, AuthorityMessage, PushPayload
@@ -21,6 +21,8 @@ from gulrah.users.models import User
 from gulrah.users.service import lock_users
 
 logger = structlog.get_logger()
+
+RETRY_INTERVAL = timedelta(seconds=10)
 
 Composers = Mapping[NotificationKind, Composer]
 Send = Callable[[], Awaitable[bool]]
@@ -38,7 +40,7 @@ async def attempt_notification(
             return  # Cancelled since it was claimed.
         send = await prepare_send(context, uow, composers[notification.kind], notification)
         if send is None:
-            await service.record_failure(uow, notification=notification, retry_delay=None)
+            await claims.record_failure(uow, notification=notification, retry_delay=None)
             return
 
     is_delivered = await run_send(send, notification)
@@ -46,10 +48,10 @@ async def attempt_notification(
     async with context.begin(workload) as uow:
         await lock_users(uow, user_ids=[notification.rider_id])
         if is_delivered:
-            await service.record_success(uow, notification=notification)
+            await claims.record_success(uow, notification=notification)
         else:
-            retry_delay = max(started_at + service.RETRY_INTERVAL - uow.now, timedelta())
-            await service.record_failure(uow, notification=notification, retry_delay=retry_delay)
+            retry_delay = max(started_at + RETRY_INTERVAL - uow.now, timedelta())
+            await claims.record_failure(uow, notification=notification, retry_delay=retry_delay)
         if notification.kind is NotificationKind.ALERT:
             await record_delivery_outcome(uow, notification=notification, is_delivered=is_delivered)
 

@@ -10,9 +10,9 @@ import structlog
 from gulrah.context import AppContext
 from gulrah.database import Workload
 from gulrah.notifications.attempts import Composers, attempt_notification
+from gulrah.notifications.claims import Queue, claim_due_notifications, list_due_queues
 from gulrah.notifications.models import Channel, Notification
 from gulrah.notifications.senders import SEND_TIMEOUT_S
-from gulrah.notifications.service import Queue, claim_due_notifications, list_due_queues
 
 logger = structlog.get_logger()
 
@@ -66,19 +66,19 @@ class Dispatcher:
 
     async def start_due_attempts(self) -> int:
         """Start an attempt for each due notification, and return their count."""
-        claims: list[tuple[Queue, Notification]] = []
+        claimed: list[tuple[Queue, Notification]] = []
         async with self.context.begin(Workload.DISPATCH) as uow:
             for queue in sorted(await list_due_queues(uow), key=QUEUES.index):
                 limit = MAX_ATTEMPTS_PER_QUEUE - len(self.tasks_by_queue[queue])
                 notifications = await claim_due_notifications(
                     uow, channel=queue.channel, is_retry=queue.is_retry, limit=limit, lease=LEASE
                 )
-                claims += [(queue, notification) for notification in notifications]
-        for queue, notification in claims:
+                claimed += [(queue, notification) for notification in notifications]
+        for queue, notification in claimed:
             task = asyncio.create_task(self.run_attempt(notification))
             self.tasks_by_queue[queue].add(task)
             task.add_done_callback(self.tasks_by_queue[queue].discard)
-        return len(claims)
+        return len(claimed)
 
     async def run_attempt(self, notification: Notification) -> None:
         try:

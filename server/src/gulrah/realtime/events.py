@@ -9,7 +9,8 @@ import structlog
 from pydantic import BaseModel, ValidationError
 from socketio.exceptions import ConnectionRefusedError as SocketRefusedError
 
-from gulrah.auth.sessions import authenticate_session, decode_token, filter_live_session_ids
+from gulrah.auth.sessions import authenticate_session, filter_live_session_ids
+from gulrah.auth.tokens import decode_token
 from gulrah.context import AppContext
 from gulrah.errors import ApiError, ErrorBody, ErrorCode
 from gulrah.unit_of_work import UnitOfWork

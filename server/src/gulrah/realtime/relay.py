@@ -96,8 +96,11 @@ class RedisRelay:
             async for reply in subscription.listen():
                 if reply["type"] == "subscribe":
                     self.is_subscribed = True
-                    continue
-                message = RelayMessage.model_validate_json(reply["data"])
-                if message.sender_id != self.sender_id:
-                    for event in message.events:
-                        await self.handle_event(event)
+                else:
+                    await self._handle_message(RelayMessage.model_validate_json(reply["data"]))
+
+    async def _handle_message(self, message: RelayMessage) -> None:
+        if message.sender_id == self.sender_id:
+            return  # The gateway has already emitted this process's own events.
+        for event in message.events:
+            await self.handle_event(event)

@@ -1,30 +1,18 @@
-"""Starts and ends share sessions, and stores the point that they show."""
+"""Starts and ends share sessions."""
 
 from collections.abc import Collection
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import ColumnElement, and_, case, delete, exists, or_, select
+from sqlalchemy import ColumnElement, and_, case, delete, or_, select
 from sqlalchemy.dialects.postgresql import insert
 
 from gulrah.contacts.queries import get_accepted_link_ids
 from gulrah.errors import NotFoundError
 from gulrah.sharing.models import LocationPoint, ShareSession
 from gulrah.sharing.queries import is_active_share
-from gulrah.sharing.schemas import COORDINATE_RETENTION, LocationPointRead, ShareEvent
+from gulrah.sharing.schemas import ShareEvent
 from gulrah.unit_of_work import UnitOfWork
-
-INSERT_POINT = insert(LocationPoint)
-UPSERT_POINT = (
-    INSERT_POINT.on_conflict_do_update(
-        index_elements=[LocationPoint.user_id],
-        set_={name: value for name, value in INSERT_POINT.excluded.items() if name != "user_id"},
-        where=LocationPoint.recorded_at <= INSERT_POINT.excluded.recorded_at,
-    )
-    .returning(LocationPoint.user_id)
-    # By default, parameters would make this a bulk insert, which is rebuilt on every call.
-    .execution_options(dml_strategy="raw")
-)
 
 
 async def start_shares(
@@ -113,21 +101,3 @@ async def end_link_sharing(
 
 async def end_expired_shares(uow: UnitOfWork) -> None:
     await end_shares(uow, ShareSession.expires_at <= uow.now)
-
-
-async def store_point(
-    uow: UnitOfWork, *, user_id: UUID, point: LocationPointRead, battery_level: float | None
-) -> bool:
-    """Store `point` unless the stored one is newer, and return whether it was stored."""
-    values = point.model_dump(by_alias=False) | {"user_id": user_id, "battery_level": battery_level}
-    stored_user_id = await uow.session.scalar(UPSERT_POINT, values)
-    return stored_user_id is not None
-
-
-async def delete_expired_points(uow: UnitOfWork) -> None:
-    is_shared = exists().where(ShareSession.sharer_id == LocationPoint.user_id)
-    await uow.session.execute(
-        delete(LocationPoint).where(
-            or_(LocationPoint.recorded_at <= uow.now - COORDINATE_RETENTION, ~is_shared)
-        )
-    )

@@ -2,15 +2,16 @@
 
 from uuid import UUID
 
-from gulrah.alerts.queries import find_open_alert, list_contact_recipient_ids
+from gulrah.alerts.queries import find_open_alert, get_contact_ids, list_deliveries
 from gulrah.alerts.service import update_alert_location
 from gulrah.check_ins.models import CheckInStatus
 from gulrah.check_ins.queries import find_open_check_in
 from gulrah.check_ins.service import end_check_in, is_at_destination
 from gulrah.sharing.models import ShareSession
+from gulrah.sharing.points import store_point
 from gulrah.sharing.queries import list_outgoing_shares
 from gulrah.sharing.schemas import PointCreate, PointEvent, PointResult
-from gulrah.sharing.service import end_shares, store_point
+from gulrah.sharing.service import end_shares
 from gulrah.unit_of_work import UnitOfWork
 from gulrah.users.service import lock_users
 
@@ -36,7 +37,7 @@ async def record_point(uow: UnitOfWork, *, user_id: UUID, body: PointCreate) -> 
             share.viewer_id for share in shares if share.started_at <= point.recorded_at
         )
     if alert and await update_alert_location(uow, alert=alert, point=point):
-        recipient_ids.update(await list_contact_recipient_ids(uow, alert_id=alert.id))
+        recipient_ids.update(get_contact_ids(await list_deliveries(uow, alert_id=alert.id)))
     uow.publish("point:update", PointEvent(user_id=user_id, point=point), to=recipient_ids)
     return PointResult(is_tracking=bool(shares or alert))
 
