@@ -1,6 +1,10 @@
 const failOnConsole = require('jest-fail-on-console');
+const { Dimensions } = require('react-native');
 
 failOnConsole();
+
+// The preset's window has a font scale of 2, which selects the large-text layouts.
+beforeEach(() => Dimensions.set({ window: { width: 390, height: 844, scale: 2, fontScale: 1 } }));
 
 jest.mock(
   'react-native-safe-area-context',

@@ -1,19 +1,14 @@
 import { screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
 
 import { AMNA, createIncomingAlert, createPoint, HIRA } from '../dev/fakes/api/factories';
 import { emitEvent, setConnected } from './support/actions';
-import { pressButton } from './support/interactions';
+import { getHeading, pressButton } from './support/interactions';
 import { renderApp } from './support/renderApp';
 import { START_TIME_MS } from './support/startRuntime';
 import { MINUTE_MS, runAndSettle } from './support/time';
+import { setFontScale } from './support/window';
 
-const DEFAULT_WINDOW = Dimensions.get('window');
 const HIRA_ALERT = { id: 'alert-hira', riderId: HIRA.userId, displayName: 'Hira' };
-
-function getHeading(name) {
-  return screen.getByRole('heading', { name });
-}
 
 function renderIncomingAlerts(...changesByAlert) {
   return renderApp({
@@ -21,8 +16,6 @@ function renderIncomingAlerts(...changesByAlert) {
       (api.data.incomingAlerts = changesByAlert.map((changes) => createIncomingAlert(changes))),
   });
 }
-
-beforeEach(() => Dimensions.set({ window: DEFAULT_WINDOW }));
 
 it('shows where she is, her note and the bus that she planned to take', async () => {
   await renderIncomingAlerts({
@@ -41,7 +34,7 @@ it.each([
   [1, 1],
   [2, 0],
 ])('at font scale %i shows %i maps beside her nearest stop', async (fontScale, mapCount) => {
-  Dimensions.set({ window: { ...DEFAULT_WINDOW, fontScale } });
+  setFontScale(fontScale);
 
   await renderIncomingAlerts({});
 

@@ -5,6 +5,7 @@ import { setConnected } from './support/actions';
 import { pressMarker, renderAppWithBuses } from './support/buses';
 import { openTab, pressButton, pressControl } from './support/interactions';
 import { advanceTime, HOUR_MS } from './support/time';
+import { setFontScale } from './support/window';
 
 const getFirstCard = () => screen.getAllByTestId('stop-departures')[0];
 
@@ -34,6 +35,15 @@ test('each stop shows its past and next departures', async () => {
 });
 
 test('the other direction lists the stops in its own order', async () => {
+  await openSchedule();
+
+  await pressControl('radio', /To Malir/);
+
+  expect(getFirstCard()).toHaveTextContent(/^Saddar/);
+});
+
+test('with large text, the direction is chosen in a sheet', async () => {
+  setFontScale(2);
   await openSchedule();
 
   await pressButton(/To Tower/);

@@ -1,15 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
 
 import { AMNA, createOwnCheckIn, HIRA } from '../dev/fakes/api/factories';
 import { setConnected } from './support/actions';
 import { inMinutes, openNurseryStop, pressMarker } from './support/buses';
 import { pressButton, pressControl } from './support/interactions';
 import { advanceTime, MINUTE_MS, runAndSettle } from './support/time';
-
-const DEFAULT_WINDOW = Dimensions.get('window');
-
-beforeEach(() => Dimensions.set({ window: DEFAULT_WINDOW }));
 
 const CHECK_INS_PATH = '/v1/check-ins';
 const listStartBodies = (api) => api.listRequests('post', CHECK_INS_PATH).map(({ body }) => body);
@@ -171,8 +166,6 @@ test('without contacts it leads to adding one', async () => {
 });
 
 test('during a trip, Stop Detail leads back to it', async () => {
-  // Jest's default font scale is 2, at which Home shows no map during a trip.
-  Dimensions.set({ window: { ...DEFAULT_WINDOW, fontScale: 1 } });
   await openNurseryStop(
     ({ api }) => (api.data.checkIns.own = createOwnCheckIn({ destinationName: 'Saddar' })),
   );

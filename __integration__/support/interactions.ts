@@ -14,6 +14,10 @@ export function pressButton(name: string | RegExp) {
   return pressControl('button', name);
 }
 
+export function getHeading(name: string | RegExp) {
+  return screen.getByRole('heading', { name });
+}
+
 export function getTab(name: string) {
   return screen.getByRole(TAB_ROLE, { name });
 }
