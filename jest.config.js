@@ -23,6 +23,8 @@ function createProject(platform) {
   };
 }
 
+// `test:app` passes --expose-gc and --logHeapUsage, which collect garbage after each test file.
+// Otherwise a worker's heap grows to 2 GB, and freeing it exceeds Jest's 500 ms exit timeout.
 module.exports = {
   projects: [createProject('ios'), createProject('android')],
   testTimeout: 30_000,
