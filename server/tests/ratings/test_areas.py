@@ -118,6 +118,16 @@ async def test_search_and_lookup_describe_a_cell_alike(env, rider):
     assert await search_areas(rider) == [await get_area(rider)]
 
 
+async def test_distance_to_a_stop_does_not_depend_on_the_other_cells_of_a_search(env, rider):
+    await create_stop(env, "Nursery", get_point(column_offset=13))
+    await fill_cells(env, radius=12)
+
+    areas = await search_areas(rider)
+
+    [area] = (area for area in areas if area["id"] == NURSERY_CELL.id)
+    assert area["nearestStop"] == (await get_area(rider))["nearestStop"]
+
+
 async def test_search_leaves_out_cells_beyond_12_cells(rider):
     await submit_rating(rider, fix=get_point(column_offset=12))
     await submit_rating(rider, fix=get_point(column_offset=13))

@@ -11,7 +11,6 @@ from gulrah.ratings.models import AreaSummary, RatingTag, SafetyRating
 from gulrah.ratings.nearest_stops import find_nearest_stops
 from gulrah.ratings.schemas import AreaBounds, AreaSummaryRead, TagCount
 from gulrah.transit.schemas import NearestStop
-from gulrah.transit.stops import find_nearest_stop
 from gulrah.unit_of_work import UnitOfWork
 
 MIN_RATING_COUNT = 3
@@ -36,8 +35,8 @@ async def get_area(uow: UnitOfWork, *, user_id: UUID, lat: float, lng: float) ->
     cell_ranges = list_cell_ranges(lat, lng, level=0, radius=0)
     rated_cells = await list_cell_totals(uow, user_id=user_id, cell_ranges=cell_ranges)
     totals = rated_cells[0] if rated_cells else AreaTotals(get_cell(lat, lng))
-    center_lat, center_lng = totals.area.center
-    return build_area_read(totals, await find_nearest_stop(uow, lat=center_lat, lng=center_lng))
+    [area] = await build_cell_reads(uow, [totals])
+    return area
 
 
 async def search_areas(
@@ -49,6 +48,10 @@ async def search_areas(
         merged_areas = await list_merged_totals(uow, level=level, cell_ranges=cell_ranges)
         return [build_area_read(totals, nearest_stop=None) for totals in merged_areas]
     cells = await list_cell_totals(uow, user_id=user_id, cell_ranges=cell_ranges)
+    return await build_cell_reads(uow, cells)
+
+
+async def build_cell_reads(uow: UnitOfWork, cells: list[AreaTotals]) -> list[AreaSummaryRead]:
     nearest_stops = await find_nearest_stops(uow, [totals.area.center for totals in cells])
     return list(map(build_area_read, cells, nearest_stops))
 
