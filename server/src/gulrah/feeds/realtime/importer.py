@@ -12,6 +12,7 @@ from gulrah.cities.service import get_city
 from gulrah.feeds.locks import lock_feed
 from gulrah.feeds.realtime.instances import CANCELED_RELATIONSHIPS, TripMatcher
 from gulrah.feeds.realtime.messages import MAX_EPOCH, parse_field, parse_id_field, parse_message
+from gulrah.feeds.realtime.trip_ids import fill_missing_trip_ids
 from gulrah.feeds.realtime.trip_updates import predict_from_update
 from gulrah.feeds.realtime.vehicle_positions import predict_from_position
 from gulrah.feeds.schedule.values import parse_date
@@ -144,6 +145,12 @@ async def _load_matchers(
     descriptors: list[TripDescriptor],
     header_epoch: int,
 ) -> dict[str | None, TripMatcher]:
+    # A cancellation for next week must find next week's run, not today's.
+    start_dates = {parse_field(descriptor.start_date, parse_date) for descriptor in descriptors}
+    days = await list_service_days_around(
+        uow, city_id=city_id, epoch=header_epoch, other_dates=list(filter(None, start_dates))
+    )
+    await fill_missing_trip_ids(uow, city_id=city_id, descriptors=descriptors, days=days)
     trip_ids = list({parse_id_field(descriptor.trip_id) for descriptor in descriptors})
     trip_id_array = literal(trip_ids, ARRAY(Text))
     is_described = (ScheduledTrip.city_id == city_id) & (
@@ -157,11 +164,6 @@ async def _load_matchers(
     if source == PredictionSource.VEHICLE_POSITION:
         pattern_query = pattern_query.options(undefer_group("path"))
     patterns = {item.pattern_index: item for item in await uow.session.scalars(pattern_query)}
-    # A cancellation for next week must find next week's run, not today's.
-    start_dates = {parse_field(descriptor.start_date, parse_date) for descriptor in descriptors}
-    days = await list_service_days_around(
-        uow, city_id=city_id, epoch=header_epoch, other_dates=list(filter(None, start_dates))
-    )
     return {
         trip.trip_id: TripMatcher(trip, patterns[trip.pattern_index], days, header_epoch)
         for trip in trips
