@@ -3,6 +3,7 @@ import asyncio
 import pytest
 from sqlalchemy import event
 
+from gulrah.transit.schemas import StopList
 from gulrah.transit.stops import find_city_id, find_nearest_stop
 from tests.support.feeds import build_stops, build_trips, get_position, import_feed
 
@@ -28,6 +29,14 @@ async def test_stop_list_has_the_stops_where_riders_can_board(env, rider):
         "B": ["R1"],
         "C": ["R1"],
     }
+
+
+async def test_stop_list_follows_its_schema(env, rider):
+    await import_feed(env)
+
+    body = await rider.get_json(STOPS_PATH)
+
+    assert StopList.model_validate(body).model_dump(mode="json") == body
 
 
 async def test_stop_has_the_destination_and_bearing_of_most_departures(env, rider):

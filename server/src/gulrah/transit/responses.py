@@ -15,6 +15,8 @@ GZIP_LEVEL = 6
 # A release may change the body of an unchanged feed.
 SERVER_VERSION = version("gulrah")
 
+JsonLoader = Callable[[], Awaitable[bytes]]
+
 
 @dataclass
 class BodyCache:
@@ -24,13 +26,11 @@ class BodyCache:
     # After an import every phone asks at once, and one of them builds the body.
     build_lock: asyncio.Lock = field(default_factory=asyncio.Lock)
 
-    async def get_body(
-        self, resource: tuple[str, ...], etag: str, load_model: Callable[[], Awaitable[BaseModel]]
-    ) -> bytes:
+    async def get_body(self, resource: tuple[str, ...], etag: str, load_json: JsonLoader) -> bytes:
         if not self._has_body(resource, etag):
             async with self.build_lock:
                 if not self._has_body(resource, etag):
-                    body = await asyncio.to_thread(_compress_json, await load_model())
+                    body = await asyncio.to_thread(gzip.compress, await load_json(), GZIP_LEVEL)
                     self.entries[resource] = (etag, body)
         return self.entries[resource][1]
 
@@ -41,7 +41,7 @@ class BodyCache:
 def create_compressed_response(
     request: Request, content: BaseModel | Sequence[BaseModel]
 ) -> Response:
-    return _create_response(request, _compress_json(content))
+    return _create_response(request, gzip.compress(to_json(content), GZIP_LEVEL))
 
 
 async def create_conditional_response(
@@ -49,15 +49,15 @@ async def create_conditional_response(
     *,
     resource: tuple[str, ...],
     revision: str,
-    load_model: Callable[[], Awaitable[BaseModel]],
+    load_json: JsonLoader,
 ) -> Response:
-    """Answer 304 if the client has this `revision`. `load_model` runs once per revision."""
+    """Answer 304 if the client has this `revision`. `load_json` runs once per revision."""
     digest = hashlib.sha256(repr((SERVER_VERSION, resource, revision)).encode()).hexdigest()
     etag = f'"{digest[:32]}"'
     if etag in request.headers.get("If-None-Match", ""):
         response = Response(status_code=304)
     else:
-        body = await _get_body_cache(request).get_body(resource, etag, load_model)
+        body = await _get_body_cache(request).get_body(resource, etag, load_json)
         response = _create_response(request, body)
     response.headers.update({"ETag": f"W/{etag}", "Cache-Control": "private, no-cache"})
     return response
@@ -68,10 +68,6 @@ def _get_body_cache(request: Request) -> BodyCache:
         request.app.state.body_cache = BodyCache()
     body_cache: BodyCache = request.app.state.body_cache
     return body_cache
-
-
-def _compress_json(content: BaseModel | Sequence[BaseModel]) -> bytes:
-    return gzip.compress(to_json(content), GZIP_LEVEL)
 
 
 def _create_response(request: Request, gzipped_body: bytes) -> Response:

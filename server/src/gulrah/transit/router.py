@@ -3,12 +3,13 @@ from typing import Annotated, Any
 from zoneinfo import ZoneInfo
 
 from fastapi import APIRouter, Depends, Path, Query, Request, Response
+from pydantic_core import to_json
 
 from gulrah.cities.service import get_city
 from gulrah.dependencies import UnitOfWorkDep, get_current_user
 from gulrah.errors import NotFoundError
 from gulrah.schemas import Identifier
-from gulrah.transit import arrivals, schedules, stops, trips
+from gulrah.transit import arrivals, schedules, stop_list, trips
 from gulrah.transit.models import Feed
 from gulrah.transit.responses import create_compressed_response, create_conditional_response
 from gulrah.transit.schemas import (
@@ -40,7 +41,7 @@ async def get_stop_list(request: Request, uow: UnitOfWorkDep, city_id: CityIdPat
         request,
         resource=("stops", city_id),
         revision=await get_feed_version(uow, city_id),
-        load_model=partial(stops.get_stop_list, uow, city_id=city_id),
+        load_json=partial(stop_list.load_stop_list_json, uow, city_id=city_id),
     )
 
 
@@ -54,18 +55,18 @@ async def get_route_schedule(
     """Today's departures of one route."""
     timezone = ZoneInfo((await get_city(uow, city_id=city_id)).timezone)
     today = uow.now.astimezone(timezone).date()
+
+    async def load_schedule_json() -> bytes:
+        schedule = await schedules.get_route_schedule(
+            uow, city_id=city_id, route_id=route_id, service_date=today, timezone=timezone
+        )
+        return to_json(schedule)
+
     return await create_conditional_response(
         request,
         resource=("schedule", city_id, route_id),
         revision=f"{await get_feed_version(uow, city_id)}:{today}:{timezone}",
-        load_model=partial(
-            schedules.get_route_schedule,
-            uow,
-            city_id=city_id,
-            route_id=route_id,
-            service_date=today,
-            timezone=timezone,
-        ),
+        load_json=load_schedule_json,
     )
 
 

@@ -1,32 +1,14 @@
-"""A city's stop list, and the stop and city nearest to a position."""
-
-import asyncio
-import re
+"""Stops by id, and the stop and city nearest to a position."""
 
 from sqlalchemy import func, select
 
 from gulrah.geo import METERS_PER_DEGREE, compute_distance_m, compute_meters_per_lng_degree
-from gulrah.transit.models import Route, Stop
-from gulrah.transit.schemas import NearestStop, RouteRead, StopList, StopRead
+from gulrah.transit.models import Stop
+from gulrah.transit.schemas import NearestStop
 from gulrah.unit_of_work import UnitOfWork
 
 NEAREST_STOP_RADIUS_M = 2_000
 CITY_RADIUS_M = 20_000
-
-
-async def get_stop_list(uow: UnitOfWork, *, city_id: str) -> StopList:
-    # Plain rows load several times faster than thousands of ORM objects.
-    routes = await uow.session.execute(select(Route.__table__).where(Route.city_id == city_id))
-    stops = await uow.session.execute(
-        select(Stop.__table__)
-        .where(Stop.city_id == city_id, Stop.destination.is_not(None))
-        .order_by(Stop.stop_id)
-    )
-    return StopList(
-        routes=sorted(map(RouteRead.model_validate, routes.mappings()), key=_get_natural_sort_key),
-        # Thousands of stops would hold the event loop, and with it any alert.
-        stops=await asyncio.to_thread(lambda: list(map(StopRead.model_validate, stops.mappings()))),
-    )
 
 
 async def get_stops_by_id(uow: UnitOfWork, *, city_id: str, stop_ids: set[str]) -> dict[str, Stop]:
@@ -72,8 +54,3 @@ async def find_city_id(uow: UnitOfWork, *, lat: float, lng: float) -> str | None
         if stop := await find_nearest_stop(uow, lat=lat, lng=lng, radius_m=radius_m):
             return stop.city_id
     return None
-
-
-def _get_natural_sort_key(route: RouteRead) -> tuple[str, str]:
-    """Order P2 before P10."""
-    return re.sub(r"\d+", lambda match: match[0].zfill(10), route.short_name.casefold()), route.id
