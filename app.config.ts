@@ -67,6 +67,7 @@ export default function createConfig(): ExpoConfig {
       ],
     },
     plugins: [
+      'expo-background-task',
       [
         'expo-location',
         {

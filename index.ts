@@ -7,6 +7,7 @@ import { App } from '@/app/App';
 import { createRuntime } from '@/app/runtime';
 import { createExpoDevice } from '@/services/device/expo/device';
 import { defineLocationTask } from '@/services/device/expo/location';
+import { defineRetryTask } from '@/services/device/expo/retryTask';
 import { GoogleMapView } from '@/services/device/map/GoogleMapView';
 
 const { apiUrl, sentryDsn } = Constants.expoConfig?.extra ?? {};
@@ -20,6 +21,7 @@ const device = createExpoDevice({
 const runtime = createRuntime(device, { apiUrl, appVersion: Constants.expoConfig?.version ?? '' });
 
 defineLocationTask(runtime.handleBackgroundFix);
+defineRetryTask(runtime.retryQueuedWrites);
 
 preventAutoHideAsync().catch(device.crashReporter.captureError);
 registerRootComponent(() => createElement(App, { runtime, MapView: GoogleMapView }));

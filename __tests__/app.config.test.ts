@@ -94,6 +94,10 @@ describe('native projects', () => {
     expect(ios.infoPlist.UIBackgroundModes).toContain('location');
   });
 
+  test('iOS allows the retry task', () => {
+    expect(ios.infoPlist.UIBackgroundModes).toContain('processing');
+  });
+
   test('iOS allows time-sensitive notifications', () => {
     expect(ios.entitlements['com.apple.developer.usernotifications.time-sensitive']).toBe(true);
   });

@@ -7,6 +7,7 @@ import type {
   HapticPattern,
   HapticsService,
   LocaleService,
+  RetryTaskService,
   SocketFactory,
 } from '@/services/device/types';
 
@@ -19,6 +20,7 @@ import { FakeStorage } from './storage';
 
 export interface FakeDevice extends DeviceServices {
   location: FakeLocation;
+  retryTask: RetryTaskService & { isRegistered: boolean };
   secureStore: FakeStorage;
   storage: FakeStorage;
   notifications: FakeNotifications;
@@ -48,6 +50,11 @@ export function createFakeDevice(transport: Transport): FakeDevice {
   const network = new FakeNetwork();
   const device: FakeDevice = {
     location: new FakeLocation(),
+    retryTask: {
+      isRegistered: false,
+      register: async () => void (device.retryTask.isRegistered = true),
+      unregister: async () => void (device.retryTask.isRegistered = false),
+    },
     secureStore: new FakeStorage(),
     storage: new FakeStorage(),
     notifications: new FakeNotifications(),

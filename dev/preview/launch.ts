@@ -4,7 +4,7 @@ import { createRuntime, type Runtime } from '@/app/runtime';
 import { queryKeys } from '@/lib/queryKeys';
 import type { KeyValueStorage } from '@/services/device/types';
 import { openSocketIo } from '@/services/realtime/socketIo';
-import { createTokenStore } from '@/services/session/tokenStore';
+import { createTokenStore, SESSION_TOKEN_KEY } from '@/services/session/tokenStore';
 import { signedIn } from '@/store/sessionSlice';
 import { settingsChanged } from '@/store/settingsSlice';
 

@@ -15,11 +15,13 @@ import { createLocationReporter } from '@/services/location/reporter';
 import { startTracker } from '@/services/location/tracker';
 import { startPushRegistration } from '@/services/notifications/registration';
 import { routeNotificationTaps } from '@/services/notifications/taps';
+import { startBackgroundRetry } from '@/services/outbox/backgroundRetry';
 import { createOutbox, type Outbox } from '@/services/outbox/outbox';
 import { createRealtimeClient, type RealtimeClient } from '@/services/realtime/realtime';
 import { createServerClock } from '@/services/serverClock';
+import { createSessionRevoker } from '@/services/session/revoker';
 import { createSessionService, type SessionService } from '@/services/session/session';
-import { createTokenStore } from '@/services/session/tokenStore';
+import { createTokenStore, SESSION_TOKEN_KEY } from '@/services/session/tokenStore';
 import { createStorePersistence } from '@/store/persistence';
 import { settingsChanged } from '@/store/settingsSlice';
 import { createAppStore } from '@/store/store';
@@ -30,7 +32,7 @@ export interface RuntimeConfig {
   appVersion: string;
 }
 
-/** Everything below the screens. It needs no React, so the background task runs on it too. */
+/** Everything below the screens. It needs no React, so the background tasks run on it too. */
 export interface Runtime extends ServiceContext {
   config: RuntimeConfig;
   queries: Queries;
@@ -44,17 +46,19 @@ export interface Runtime extends ServiceContext {
   ready: Promise<void>;
   /** Resolves when the work that the fix caused is done, so that the system may suspend the app. */
   handleBackgroundFix(fix: PositionFix | null): Promise<void>;
+  /** Resolves once the outbox has been attempted and its new state is saved. */
+  retryQueuedWrites(): Promise<void>;
   dispose(): void;
 }
 
 export function createRuntime(device: DeviceServices, config: RuntimeConfig): Runtime {
   const { apiUrl } = config;
-  const { crashReporter, httpAdapter, secureStore, storage } = device;
+  const { crashReporter, httpAdapter, storage } = device;
 
   const store = createAppStore();
   const queryClient = createQueryClient();
   const clock = createServerClock(store);
-  const tokenStore = createTokenStore(secureStore, crashReporter);
+  const tokenStore = createTokenStore(device, SESSION_TOKEN_KEY);
   const api = createApiClient({ apiUrl, httpAdapter, store, clock, tokenStore });
   const context: ServiceContext = { device, store, queryClient, api, clock };
 
@@ -67,7 +71,8 @@ export function createRuntime(device: DeviceServices, config: RuntimeConfig): Ru
   });
   const queries = createQueries(context);
   const outbox = createOutbox(context, storePersistence.waitUntilSaved);
-  const session = createSessionService(context, { tokenStore, outbox, cachePersistence });
+  const revoker = createSessionRevoker(context);
+  const session = createSessionService(context, { tokenStore, revoker, outbox, cachePersistence });
   const ownAlert = createOwnAlertService(context, outbox);
   const deviceMonitor = createDeviceMonitor(context);
   const realtime = createRealtimeClient(context, { apiUrl, tokenStore });
@@ -86,6 +91,8 @@ export function createRuntime(device: DeviceServices, config: RuntimeConfig): Ru
       deviceMonitor.start(),
       ownAlert.start(),
       outbox.start(),
+      startBackgroundRetry(context),
+      revoker.start(),
       startTracker(context, position),
       reporter.start(),
       runWhile(
@@ -118,6 +125,11 @@ export function createRuntime(device: DeviceServices, config: RuntimeConfig): Ru
       position.acceptFix(fix);
       await outbox.flushIfDue();
       await reporter.waitUntilIdle();
+      await storePersistence.waitUntilSaved();
+    },
+    async retryQueuedWrites() {
+      await ready;
+      await outbox.flush();
       await storePersistence.waitUntilSaved();
     },
     dispose() {

@@ -12,3 +12,7 @@ export function createSession(api: ApiClient, body: BodyOf<'post', '/v1/auth/ses
 export function deleteSession(api: ApiClient) {
   return api.request('delete', '/v1/auth/sessions/current', {});
 }
+
+export function deleteEndedSession(api: ApiClient, token: string) {
+  return api.request('delete', '/v1/auth/sessions/current', { isPublic: true, token });
+}

@@ -14,8 +14,10 @@ const DEFAULT_TIMEOUT_MS = 15_000;
 const DOWNLOAD_TIMEOUT_MS = 60_000;
 
 interface RequestOptions {
-  /** Sends no token, and works while signed out. */
+  /** Does not use the current session, and works while signed out. */
   isPublic?: boolean;
+  /** The bearer token of an `isPublic` request. By default it has none. */
+  token?: string;
   timeoutMs?: number;
   signal?: AbortSignal;
 }
@@ -107,7 +109,7 @@ export function createApiClient(dependencies: Dependencies): ApiClient {
   async function sendRequest(method: Method, pathTemplate: string, request: RawRequest) {
     const { session } = store.getState();
     if (!request.isPublic && !session.isSignedIn) throw new AppError('unauthorized');
-    const token = request.isPublic ? null : await tokenStore.getToken();
+    const token = request.isPublic ? (request.token ?? null) : await tokenStore.getToken();
 
     const sentAtMs = Date.now();
     const response = await transmitRequest(

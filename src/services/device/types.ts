@@ -41,6 +41,12 @@ export interface LocationService {
   stopBackgroundUpdates(): Promise<void>;
 }
 
+/** A task that the system runs now and then while the phone has a network, even with the app closed. */
+export interface RetryTaskService {
+  register(): Promise<void>;
+  unregister(): Promise<void>;
+}
+
 export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
@@ -139,6 +145,7 @@ export type SocketFactory = (options: SocketOptions) => SocketConnection;
 
 export interface DeviceServices {
   location: LocationService;
+  retryTask: RetryTaskService;
   secureStore: KeyValueStorage;
   storage: KeyValueStorage;
   notifications: NotificationService;

@@ -4,6 +4,7 @@ import type { ServiceContext } from '@/services/context';
 import type { Unsubscribe } from '@/services/device/types';
 import { combineUnsubscribes, onConnectivityRegained, runWhile } from '@/services/lifecycle';
 import { writeQueued, writeRefused, writeSettled, type OutboxEntry } from '@/store/outboxSlice';
+import type { RootState } from '@/store/store';
 
 import { sendWrite } from './handlers';
 import { WRITE_TOPICS, type Write } from './writes';
@@ -22,7 +23,7 @@ export interface Outbox {
   submit(write: Write): Promise<'sent' | 'queued'>;
   /** Attempts every queued write, the alert first. It never rejects. */
   flush(): Promise<void>;
-  /** For the background task, which may run every second and has no timers in between. */
+  /** For the location task, which may run every second and has no timers in between. */
   flushIfDue(): Promise<void>;
 }
 
@@ -32,6 +33,10 @@ type Outcome = 'settled' | 'failed' | 'unreachable';
 function isRefusal({ code, status = 0 }: AppError): boolean {
   if (code === 'rate_limited') return false;
   return status >= 400 && status < 500 && status !== 401 && status !== 408;
+}
+
+export function selectHasSendableWrites({ session, outbox }: RootState): boolean {
+  return session.isSignedIn && outbox.entries.length > 0;
 }
 
 export function createOutbox(context: ServiceContext, waitUntilSaved: () => Promise<void>): Outbox {
@@ -136,12 +141,7 @@ export function createOutbox(context: ServiceContext, waitUntilSaved: () => Prom
   }
 
   return {
-    start: () =>
-      runWhile(
-        store,
-        ({ session, outbox }) => session.isSignedIn && outbox.entries.length > 0,
-        startRetrying,
-      ),
+    start: () => runWhile(store, selectHasSendableWrites, startRetrying),
     enqueue(write) {
       queueWrite(write);
       void flush();

@@ -13,6 +13,7 @@ import { selectOpenAlertId } from '@/store/alertSlice';
 import { selectHasQueuedWrite } from '@/store/outboxSlice';
 import { signedIn } from '@/store/sessionSlice';
 
+import type { SessionRevoker } from './revoker';
 import type { TokenStore } from './tokenStore';
 
 /** Every method rejects with an AppError. */
@@ -25,13 +26,14 @@ export interface SessionService {
 
 interface Dependencies {
   tokenStore: TokenStore;
+  revoker: SessionRevoker;
   outbox: Outbox;
   cachePersistence: CachePersistence;
 }
 
 export function createSessionService(
   context: ServiceContext,
-  { tokenStore, outbox, cachePersistence }: Dependencies,
+  { tokenStore, revoker, outbox, cachePersistence }: Dependencies,
 ): SessionService {
   const { api, device, store, queryClient } = context;
 
@@ -82,6 +84,7 @@ export function createSessionService(
         // Only the server can end her shares and her trip check-in.
         const canSignOutOffline = isConnectionError(error) && !isTrackingRequired(context);
         if (!canSignOutOffline && store.getState().session.isSignedIn) throw error;
+        await revoker.queueToken(await tokenStore.getToken());
       }
       await endSession();
     },

@@ -1,7 +1,8 @@
 import { AppError } from '@/lib/errors';
-import type { CrashReporter, KeyValueStorage } from '@/services/device/types';
+import type { DeviceServices } from '@/services/device/types';
 
-const TOKEN_KEY = 'gulrah.sessionToken';
+export const SESSION_TOKEN_KEY = 'gulrah.sessionToken';
+export const ENDED_SESSION_TOKEN_KEY = 'gulrah.endedSessionToken';
 
 export interface TokenStore {
   /** Rejects when the keychain is unreadable; the next call reads it again. */
@@ -11,15 +12,15 @@ export interface TokenStore {
 }
 
 export function createTokenStore(
-  secureStore: KeyValueStorage,
-  crashReporter: CrashReporter,
+  { secureStore, crashReporter }: DeviceServices,
+  key: string,
 ): TokenStore {
   let cachedToken: string | null = null;
 
   return {
     async getToken() {
       try {
-        cachedToken ??= await secureStore.getItem(TOKEN_KEY);
+        cachedToken ??= await secureStore.getItem(key);
         return cachedToken;
       } catch (error) {
         throw new AppError('unexpected', { cause: error });
@@ -27,9 +28,7 @@ export function createTokenStore(
     },
     async setToken(token) {
       cachedToken = token;
-      const write = token
-        ? secureStore.setItem(TOKEN_KEY, token)
-        : secureStore.removeItem(TOKEN_KEY);
+      const write = token ? secureStore.setItem(key, token) : secureStore.removeItem(key);
       await write.catch(crashReporter.captureError);
     },
   };

@@ -14,6 +14,7 @@ import { linking } from './linking';
 import { createLocationService } from './location';
 import { network } from './network';
 import { notifications } from './notifications';
+import { retryTask } from './retryTask';
 import { secureStore } from './secureStore';
 
 async function getBatteryLevel(): Promise<number | null> {
@@ -25,6 +26,7 @@ export function createExpoDevice({ sentryDsn }: { sentryDsn?: string }): DeviceS
   const crashReporter = createCrashReporter(sentryDsn);
   return {
     location: createLocationService(crashReporter),
+    retryTask,
     secureStore,
     storage: AsyncStorage,
     notifications,

@@ -144,6 +144,42 @@ describe('after a 401', () => {
   });
 });
 
+describe('after an offline sign-out', () => {
+  async function signOutOffline() {
+    const app = await startRuntime();
+    await setConnected(app, false);
+    await signOut(app);
+    return app;
+  }
+
+  test('the server ends the session once the network returns', async () => {
+    const app = await signOutOffline();
+    await setConnected(app, true);
+    expect(app.api.data.sessionToken).toBeNull();
+    expect(app.device.secureStore.items.size).toBe(0);
+  });
+
+  test('a failed revocation is retried at the next launch', async () => {
+    const app = await signOutOffline();
+    app.api.setReachable(false);
+    await setConnected(app, true);
+    app.api.setReachable(true);
+    await app.restart();
+    expect(app.api.data.sessionToken).toBeNull();
+  });
+
+  test('a 401 for the ended session does not end her next one', async () => {
+    const app = await signOutOffline();
+    app.api.setFault('delete', '/v1/auth/sessions/current', 'unreachable');
+    await setConnected(app, true);
+    await signIn(app);
+    app.api.clearFaults();
+    await app.restart();
+    expect(isSignedIn(app)).toBe(true);
+    expect([...app.device.secureStore.items.values()]).toEqual([app.api.data.sessionToken]);
+  });
+});
+
 describe('sign-out', () => {
   test('clears the token, the cache, the queue and her settings', async () => {
     const app = await startRuntime();
