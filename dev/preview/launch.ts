@@ -62,17 +62,15 @@ export async function launchRuntime(options: LaunchOptions = {}): Promise<Runtim
   window.addEventListener('pagehide', () =>
     sessionStorage.setItem(DEVICE_STATE_KEY, JSON.stringify(getDeviceState(device))),
   );
-  if (session) await createTokenStore(tabStorage, device.crashReporter).setToken(session.token);
+  const services = {
+    ...device,
+    storage: tabStorage,
+    secureStore: tabStorage,
+    crashReporter: { captureError: console.error },
+  };
+  if (session) await createTokenStore(services, SESSION_TOKEN_KEY).setToken(session.token);
 
-  const runtime = createRuntime(
-    {
-      ...device,
-      storage: tabStorage,
-      secureStore: tabStorage,
-      crashReporter: { captureError: console.error },
-    },
-    { apiUrl, appVersion: 'preview' },
-  );
+  const runtime = createRuntime(services, { apiUrl, appVersion: 'preview' });
   await runtime.ready;
 
   const { store, queryClient } = runtime;
