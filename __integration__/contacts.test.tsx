@@ -73,7 +73,7 @@ describe('the list', () => {
   it('shows when a request ends', async () => {
     await renderContacts([createRequest({ isIncoming: false })]);
 
-    expect(screen.getByText('Ends in 6 days')).toBeOnTheScreen();
+    expect(screen.getByText('Request ends in 6 days')).toBeOnTheScreen();
   });
 
   it('drops a request when it expires', async () => {
@@ -158,6 +158,49 @@ describe('a request', () => {
     await pressButton('Withdraw request');
 
     expect(api.data.contacts).toEqual([]);
+  });
+});
+
+describe('a withdrawn request that was still queued', () => {
+  async function withdrawOfflineRequest() {
+    const app = await renderContacts([]);
+    await runAndSettle(() => app.device.network.setConnected(false));
+    await addContact('0300 5550102');
+    await pressButton(/0300 5550102/);
+    await pressButton('Withdraw request');
+    return app;
+  }
+
+  it('leaves the list at once', async () => {
+    await withdrawOfflineRequest();
+
+    expect(screen.getByText('Add someone you trust')).toBeOnTheScreen();
+  });
+
+  it('is not sent after reconnecting', async () => {
+    const { api, device } = await withdrawOfflineRequest();
+
+    await runAndSettle(() => device.network.setConnected(true));
+
+    expect(api.data.contacts).toEqual([]);
+  });
+
+  it('is deleted if an earlier attempt reached the server', async () => {
+    const { api, device } = await withdrawOfflineRequest();
+    api.data.contacts = [createRequest({ isIncoming: false })];
+
+    await runAndSettle(() => device.network.setConnected(true));
+
+    expect(api.data.contacts).toEqual([]);
+  });
+
+  it('keeps an accepted contact with the same number', async () => {
+    const { api, device } = await withdrawOfflineRequest();
+    api.data.contacts = [AMNA];
+
+    await runAndSettle(() => device.network.setConnected(true));
+
+    expect(api.data.contacts).toEqual([AMNA]);
   });
 });
 

@@ -9,7 +9,12 @@ import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { formatExpiry, getContactKind, getContactName } from '@/features/contacts/contactList';
+import {
+  formatExpiry,
+  getContactKind,
+  getContactName,
+  isUnsentRequest,
+} from '@/features/contacts/contactList';
 import { ContactShareRows } from '@/features/sharing/ContactShareRows';
 import { useOutbox } from '@/hooks/useOutbox';
 import { preventLineBreaks } from '@/lib/format';
@@ -27,15 +32,13 @@ export function ContactCard({ contact, nowMs, onOpenOptions }: ContactCardProps)
   const { enqueue } = useOutbox();
   const kind = getContactKind(contact);
   const name = getContactName(contact);
-  // A request that is still in the outbox has no server id to act on.
-  const isUnsentRequest = kind === 'outgoing' && contact.isWaiting;
 
   function getSubtitle(): string | undefined {
     switch (kind) {
       case 'incoming':
         return t('contacts.wantsToConnect', { phone: preventLineBreaks(contact.formattedPhone) });
       case 'outgoing':
-        return contact.expiresAt && !isUnsentRequest
+        return contact.expiresAt && !isUnsentRequest(contact)
           ? formatExpiry(t, contact.expiresAt, nowMs)
           : t('contacts.requestWaiting');
       case 'accepted':
@@ -71,7 +74,7 @@ export function ContactCard({ contact, nowMs, onOpenOptions }: ContactCardProps)
         badge={badge}
         trailing={!badge && <Icon name="ellipsis-horizontal" color="secondary" />}
         accessibilityHint={t('contacts.options', { name })}
-        onPress={isUnsentRequest ? undefined : onOpenOptions}
+        onPress={onOpenOptions}
       />
       {kind === 'accepted' && !contact.isWaiting && <ContactShareRows contact={contact} />}
       {kind === 'incoming' && (

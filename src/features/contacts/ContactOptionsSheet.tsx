@@ -5,10 +5,15 @@ import { Confirmation } from '@/components/ui/Confirmation';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
-import { getContactKind, getContactName, type ContactKind } from '@/features/contacts/contactList';
+import {
+  getContactKind,
+  getContactName,
+  isUnsentRequest,
+  type ContactKind,
+} from '@/features/contacts/contactList';
 import { useDialer } from '@/hooks/useDialer';
 import { useOutbox } from '@/hooks/useOutbox';
-import type { Contact } from '@/services/api/types';
+import type { ContactView } from '@/services/outbox/projections';
 
 const ACTIONS = {
   remove: { writeKind: 'removeContact', icon: 'person-remove-outline', isDestructive: true },
@@ -27,7 +32,7 @@ const ACTION_NAMES_BY_KIND: Record<ContactKind, ActionName[]> = {
 };
 
 interface ContactOptionsSheetProps {
-  contact: Contact;
+  contact: ContactView;
   onClose: () => void;
 }
 
@@ -56,7 +61,11 @@ export function ContactOptionsSheet({ contact, onClose }: ContactOptionsSheetPro
           isDestructive={isDestructive}
           onClose={onClose}
           onConfirm={() => {
-            enqueue({ kind: writeKind, contactId: contact.id });
+            enqueue(
+              isUnsentRequest(contact)
+                ? { kind: 'withdrawContactRequest', phone: contact.phone }
+                : { kind: writeKind, contactId: contact.id },
+            );
             onClose();
           }}
         />

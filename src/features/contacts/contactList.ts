@@ -18,6 +18,11 @@ export function getContactKind(contact: Contact): ContactKind {
   return contact.isIncoming ? 'incoming' : 'outgoing';
 }
 
+/** A request that is still in the outbox has no server id. */
+export function isUnsentRequest(contact: ContactView): boolean {
+  return getContactKind(contact) === 'outgoing' && contact.isWaiting;
+}
+
 export function getContactName(contact: Contact): string {
   return contact.displayName ?? contact.formattedPhone;
 }
