@@ -136,7 +136,7 @@ test('an incoming alert follows her position and its nearest stop', async ({
 
   await sana.request('POST', '/points', { ...STREET_POINT, lat: 24.8607 });
 
-  await expect(getButton(page, /^0 m from Nursery stop/)).toBeVisible();
+  await expect(getButton(page, /^At Nursery stop/)).toBeVisible();
 });
 
 test('blocking ends access to an open alert and its link at once', async ({

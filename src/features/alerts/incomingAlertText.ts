@@ -5,6 +5,8 @@ import { getHeadsign } from '@/lib/headsign';
 import { getStopName } from '@/lib/stopName';
 import type { IncomingAlert } from '@/services/api/types';
 
+const AT_STOP_DISTANCE_M = 15;
+
 /** "6:41 pm · location 8 s ago". */
 export function formatAlertTimes(
   t: TFunction,
@@ -22,10 +24,10 @@ export function formatNearestStop(
   stop: IncomingAlert['nearestStop'],
 ): string {
   if (!stop) return t('alerts.incoming.herLocation');
-  return t('alerts.incoming.nearStop', {
-    distance: formatDistance(t, stop.distanceM),
-    stopName: getStopName(stop, language),
-  });
+  const stopName = getStopName(stop, language);
+  return stop.distanceM < AT_STOP_DISTANCE_M
+    ? t('alerts.incoming.atStop', { stopName })
+    : t('alerts.incoming.nearStop', { distance: formatDistance(t, stop.distanceM), stopName });
 }
 
 export function formatPlannedBus(

@@ -106,6 +106,7 @@ export const alerts = {
     title: '{{name}} needs help',
     loadingTitle: 'Alert from a contact',
     timeAndAge: '{{time}} · location {{age}}',
+    atStop: 'At {{stopName}} stop',
     nearStop: '{{distance}} from {{stopName}} stop',
     herLocation: 'Her location',
     openMaps: 'Within {{distance}} · Open in maps',

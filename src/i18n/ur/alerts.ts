@@ -111,6 +111,7 @@ export const alerts: Translation<typeof english> = {
     title: '{{name}} کو مدد چاہیے',
     loadingTitle: 'ایک رابطے کا الرٹ',
     timeAndAge: '{{time}} · لوکیشن {{age}}',
+    atStop: '{{stopName}} اسٹاپ پر',
     nearStop: '{{stopName}} اسٹاپ سے {{distance}} دور',
     herLocation: 'ان کی لوکیشن',
     openMaps: '{{distance}} کے اندر · نقشے میں کھولیں',

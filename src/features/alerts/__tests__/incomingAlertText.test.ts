@@ -9,6 +9,15 @@ it("uses the stop's name in her language", () => {
   expect(formatNearestStop(getI18n('ur').t, 'ur', stop)).toContain('نرسری');
 });
 
+it.each([
+  [14, 'At Nursery stop'],
+  [15, '15 m from Nursery stop'],
+])('words a distance of %i m as "%s"', (distanceM, expected) => {
+  const stop = { name: 'Nursery', nameTranslations: {}, distanceM };
+
+  expect(formatNearestStop(t, 'en', stop)).toBe(expected);
+});
+
 it('names no stop when none is near', () => {
   expect(formatNearestStop(t, 'en', null)).toBe('Her location');
 });
