@@ -4,6 +4,7 @@ const SECONDS_PER_MINUTE = 60;
 const SECONDS_PER_HOUR = 3600;
 const SECONDS_PER_DAY = 86_400;
 const JUST_NOW_LIMIT_S = 5;
+const NO_BREAK_SPACE = '\u00A0';
 
 /** An ISO 8601 timestamp or epoch milliseconds. */
 export type Instant = string | number;
@@ -20,7 +21,7 @@ export function formatTime(instant: Instant, utcOffsetS?: number): string {
   const wallClock = shiftToWallClock(instant, utcOffsetS);
   const hour = wallClock.getUTCHours();
   const minutes = String(wallClock.getUTCMinutes()).padStart(2, '0');
-  return `${hour % 12 || 12}:${minutes} ${hour < 12 ? 'am' : 'pm'}`;
+  return `${hour % 12 || 12}:${minutes}${NO_BREAK_SPACE}${hour < 12 ? 'am' : 'pm'}`;
 }
 
 /** "8 Jan". A date without a time, such as "2027-01-08", needs a `utcOffsetS` of 0. */
@@ -71,7 +72,12 @@ export function formatList(t: TFunction, items: readonly string[]): string {
 
 /** Keeps a phone number on one line inside a sentence. */
 export function preventLineBreaks(text: string): string {
-  return text.replaceAll(' ', '\u00A0');
+  return text.replaceAll(' ', NO_BREAK_SPACE);
+}
+
+/** For text messages: GSM-7 has no no-break space, and one would split the message into parts. */
+export function replaceNoBreakSpaces(text: string): string {
+  return text.replaceAll(NO_BREAK_SPACE, ' ');
 }
 
 /** The first character of a name, for avatars and map markers. */

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import { formatAge, formatDistance, formatTime } from '@/lib/format';
+import { formatAge, formatDistance, formatTime, replaceNoBreakSpaces } from '@/lib/format';
 import type { AlertLocation, OwnAlertView } from '@/services/alerts/alertView';
 import type { AlertDelivery } from '@/services/api/types';
 import type { ConnectionStatus } from '@/store/connectionSlice';
@@ -106,7 +106,7 @@ export function formatHelpText(t: TFunction, location: AlertLocation | null): st
     .map((degrees) => degrees.toFixed(COORDINATE_DECIMAL_COUNT))
     .join(',');
   return t('alerts.text.withLocation', {
-    time: formatTime(location.recordedAtMs),
+    time: replaceNoBreakSpaces(formatTime(location.recordedAtMs)),
     url: `https://maps.google.com/?q=${query}`,
   });
 }

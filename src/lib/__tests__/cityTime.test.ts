@@ -14,8 +14,8 @@ describe.each([
   ['after', SUMMER_OFFSET_S],
 ])('a city fetched %s its clocks change', (_, utcOffsetS) => {
   test.each([
-    ['2027-03-14T06:59:59Z', '1:59 am'],
-    ['2027-03-14T07:00:00Z', '3:00 am'],
+    ['2027-03-14T06:59:59Z', '1:59\u00A0am'],
+    ['2027-03-14T07:00:00Z', '3:00\u00A0am'],
   ])('formats %s as %s', (instant, expected) => {
     expect(formatCityTime(instant, { utcOffsetS, utcOffsetChange: CHANGE })).toBe(expected);
   });
@@ -24,9 +24,9 @@ describe.each([
 test.each([null, undefined])('a change of %s leaves the current offset', (utcOffsetChange) => {
   const city = { utcOffsetS: WINTER_OFFSET_S, utcOffsetChange };
 
-  expect(formatCityTime('2027-03-14T07:00:00Z', city)).toBe('2:00 am');
+  expect(formatCityTime('2027-03-14T07:00:00Z', city)).toBe('2:00\u00A0am');
 });
 
 test("without a city it uses the phone's clock", () => {
-  expect(formatCityTime(new Date(2027, 0, 11, 18, 42).getTime(), undefined)).toBe('6:42 pm');
+  expect(formatCityTime(new Date(2027, 0, 11, 18, 42).getTime(), undefined)).toBe('6:42\u00A0pm');
 });

@@ -16,16 +16,16 @@ const NOW_MS = Date.parse('2027-01-11T13:00:00Z');
 
 describe('formatTime', () => {
   it.each([
-    ['2027-01-11T13:05:00Z', KARACHI_OFFSET_S, '6:05 pm'],
-    ['2027-01-11T19:00:00Z', KARACHI_OFFSET_S, '12:00 am'],
-    ['2027-01-11T07:00:00Z', KARACHI_OFFSET_S, '12:00 pm'],
-    ['2027-01-11T01:00:00Z', -3.5 * 3600, '9:30 pm'],
+    ['2027-01-11T13:05:00Z', KARACHI_OFFSET_S, '6:05\u00A0pm'],
+    ['2027-01-11T19:00:00Z', KARACHI_OFFSET_S, '12:00\u00A0am'],
+    ['2027-01-11T07:00:00Z', KARACHI_OFFSET_S, '12:00\u00A0pm'],
+    ['2027-01-11T01:00:00Z', -3.5 * 3600, '9:30\u00A0pm'],
   ])('formats %s at offset %d as %s', (instant, utcOffsetS, expected) => {
     expect(formatTime(instant, utcOffsetS)).toBe(expected);
   });
 
   it("defaults to the phone's offset", () => {
-    expect(formatTime(new Date(2027, 0, 11, 18, 42).getTime())).toBe('6:42 pm');
+    expect(formatTime(new Date(2027, 0, 11, 18, 42).getTime())).toBe('6:42\u00A0pm');
   });
 });
 

@@ -57,7 +57,7 @@ describe('getAlertSummary', () => {
 
   it('dates a queued alert from when the server received it', () => {
     expect(getSummary({ receivedAtMs: RAISED_AT_MS + 300_000 }).overline).toBe(
-      'Alert sent at 6:46 pm',
+      'Alert sent at 6:46\u00A0pm',
     );
   });
 });

@@ -14,7 +14,7 @@ it.each([
   ['delivered', 'push', 'Sent'],
   ['delivered', 'sms', 'Sent by text'],
   ['failed', null, 'Trying again'],
-  ['acknowledged', 'push', 'Seen 6:42 pm'],
+  ['acknowledged', 'push', 'Seen 6:42\u00A0pm'],
 ])('words a %s delivery by %s as "%s"', (state, channel, expected) => {
   const updatedAt = new Date(2027, 0, 11, 18, 42).toISOString();
 

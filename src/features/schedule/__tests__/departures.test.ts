@@ -16,7 +16,12 @@ function listStates(localTime) {
 test("times are the city's clock times, also past midnight", () => {
   const departures = listDepartures(SCHEDULE, STOP, toKarachiMs('11T12:00'), WHOLE_DAY);
 
-  expect(departures.map(({ text }) => text)).toEqual(['7:00 am', '6:00 pm', '7:00 pm', '12:30 am']);
+  expect(departures.map(({ text }) => text)).toEqual([
+    '7:00\u00A0am',
+    '6:00\u00A0pm',
+    '7:00\u00A0pm',
+    '12:30\u00A0am',
+  ]);
 });
 
 test('times follow a change of the clocks during the day', () => {
@@ -25,7 +30,7 @@ test('times follow a change of the clocks during the day', () => {
 
   const departures = listDepartures({ ...SCHEDULE, utcOffsetChange: change }, stop, 0, WHOLE_DAY);
 
-  expect(departures.map(({ text }) => text)).toEqual(['1:30 am', '3:00 am']);
+  expect(departures.map(({ text }) => text)).toEqual(['1:30\u00A0am', '3:00\u00A0am']);
 });
 
 test('a departure is the next one up to its time', () => {

@@ -70,8 +70,8 @@ it.each([
 });
 
 it.each([
-  [[1, 1], { label: 'Ends', value: '7:40 pm' }],
-  [[4, 1], { label: 'Last one ends', value: '10:40 pm' }],
+  [[1, 1], { label: 'Ends', value: '7:40\u00A0pm' }],
+  [[4, 1], { label: 'Last one ends', value: '10:40\u00A0pm' }],
   [[1, null], { label: 'Last one ends', value: 'When I stop' }],
 ])('shows the latest end of shares that last %j hours', (durationsH, expected) => {
   const shares = durationsH.map((hours) =>
@@ -82,7 +82,7 @@ it.each([
 });
 
 it.each([
-  [{}, 'live', 'Until 7:40 pm'],
+  [{}, 'live', 'Until 7:40\u00A0pm'],
   [{ expiresAtMs: null }, 'live', 'Until I turn it off'],
   [{ isTripOnly: true }, 'live', 'Until my trip ends'],
   [{}, 'waiting', 'Not started yet'],
