@@ -10,12 +10,10 @@ import typer
 import uvicorn
 
 from dev.app import create_dev_app
-from dev.databases import create_database, drop_database, get_database_url
+from dev.databases import create_database, drop_database, get_database_url, open_migrated_database
 from dev.seed import TEST_LOGINS, seed_database
 from dev.settings import create_dev_settings
 from gulrah.auth.phones import format_phone
-from gulrah.database import Database
-from gulrah.migrations.runner import upgrade_database
 
 ALL_INTERFACES = "0.0.0.0"
 
@@ -29,10 +27,8 @@ async def prepare_database(database_url: str, *, server_url: str, should_reset: 
         raise SystemExit(
             f"Cannot use PostgreSQL ({error}); start it or set DATABASE_URL."
         ) from None
-    database = Database(database_url)
-    await upgrade_database(database)
-    await seed_database(database, server_url=server_url)
-    await database.close()
+    async with open_migrated_database(database_url) as database:
+        await seed_database(database, server_url=server_url)
 
 
 def run_dev_server(

@@ -90,18 +90,22 @@ class BusSimulator:
     async def import_feeds(self, context: AppContext) -> None:
         """Import the current messages now, rather than at the job's next poll."""
         # A poll in flight holds older messages, and must not write after this.
-        while True:
-            lock_name = f"job:{refresh_realtime_feeds.__name__}"
-            async with context.database.try_advisory_lock(lock_name) as is_acquired:
-                if is_acquired:
-                    break
-            await asyncio.sleep(LOCK_RETRY_INTERVAL_S)
+        await wait_for_running_poll(context)
         for city_id in self.cities:
             for source in PredictionSource:
                 async with context.begin() as uow:
                     data = self.build_feed(city_id, source)
                     await import_realtime(uow, city_id=city_id, source=source, data=data)
         await emit_arrival_updates(context)
+
+
+async def wait_for_running_poll(context: AppContext) -> None:
+    lock_name = f"job:{refresh_realtime_feeds.__name__}"
+    while True:
+        async with context.database.try_advisory_lock(lock_name) as is_acquired:
+            if is_acquired:
+                return
+        await asyncio.sleep(LOCK_RETRY_INTERVAL_S)
 
 
 def create_simulator_router(clock: Clock) -> APIRouter:

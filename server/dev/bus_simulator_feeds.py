@@ -32,7 +32,7 @@ class Run:
     def get_arrival_epoch(self, stop_id: str) -> int:
         return self.start_epoch + self.line.stop_offsets_s[list(self.line.stops).index(stop_id)]
 
-    def describe(self, report: TripUpdate | VehiclePosition) -> None:
+    def fill_descriptors(self, report: TripUpdate | VehiclePosition) -> None:
         report.trip.trip_id = self.trip_id
         report.trip.start_date = f"{self.service_date:%Y%m%d}"
         report.vehicle.id = f"bus-{self.trip_id}"
@@ -66,7 +66,7 @@ class CitySimulator:
         message = create_message(now)
         for run in self._list_reporting_runs(now):
             update = message.entity.add(id=run.trip_id).trip_update
-            run.describe(update)
+            run.fill_descriptors(update)
             for index, stop_id in enumerate(run.line.stops):
                 stop_update = update.stop_time_update.add(stop_sequence=index + 1, stop_id=stop_id)
                 stop_update.arrival.time = run.get_arrival_epoch(stop_id)
@@ -76,7 +76,7 @@ class CitySimulator:
         message = create_message(now)
         for run in self._list_reporting_runs(now):
             vehicle = message.entity.add(id=run.trip_id).vehicle
-            run.describe(vehicle)
+            run.fill_descriptors(vehicle)
             path = run.line.path
             distance_m = (message.header.timestamp - run.start_epoch) * ASSUMED_SPEED_M_PER_S
             vehicle.position.latitude = np.interp(distance_m, path.point_distances_m, path.lats)
@@ -84,34 +84,30 @@ class CitySimulator:
         return message
 
     def _list_reporting_runs(self, now: datetime) -> list[Run]:
-        now_epoch = now.timestamp()
-        return [
-            run
-            for run in self._list_runs(now)
-            if (
-                run.scheduled_start_epoch - LAYOVER_S <= now_epoch
-                or run.key in self.arranged_start_epochs
-            )
-            and now_epoch
-            <= max(run.start_epoch, run.scheduled_start_epoch) + run.line.stop_offsets_s[-1]
-        ]
+        return [run for run in self._list_runs(now) if self._is_reporting(run, now.timestamp())]
+
+    def _is_reporting(self, run: Run, now_epoch: float) -> bool:
+        is_arranged = run.key in self.arranged_start_epochs
+        has_started = is_arranged or run.scheduled_start_epoch - LAYOVER_S <= now_epoch
+        end_epoch = max(run.start_epoch, run.scheduled_start_epoch) + run.line.stop_offsets_s[-1]
+        return has_started and now_epoch <= end_epoch
 
     def _list_runs(self, now: datetime) -> list[Run]:
-        timezone = ZoneInfo(TIMEZONE)
-        today = now.astimezone(timezone).date()
-        runs = []
-        for service_date in (today - timedelta(days=1), today):
-            midnight_epoch = int(datetime.combine(service_date, time(), timezone).timestamp())
-            for line in list_sample_lines(self.city_id):
-                for start_s in line.start_times_s:
-                    trip_id = line.get_trip_id(start_s)
-                    scheduled_epoch = midnight_epoch + start_s
-                    late_epoch = scheduled_epoch + zlib.crc32(trip_id.encode()) % MAX_DELAY_S
-                    start_epoch = self.arranged_start_epochs.get(
-                        (trip_id, service_date), late_epoch
-                    )
-                    runs.append(Run(line, trip_id, service_date, scheduled_epoch, start_epoch))
-        return runs
+        today = now.astimezone(ZoneInfo(TIMEZONE)).date()
+        return [
+            self._build_run(line, service_date, start_s)
+            for service_date in (today - timedelta(days=1), today)
+            for line in list_sample_lines(self.city_id)
+            for start_s in line.start_times_s
+        ]
+
+    def _build_run(self, line: SampleLine, service_date: date, start_s: int) -> Run:
+        trip_id = line.get_trip_id(start_s)
+        midnight = datetime.combine(service_date, time(), ZoneInfo(TIMEZONE))
+        scheduled_epoch = int(midnight.timestamp()) + start_s
+        late_epoch = scheduled_epoch + zlib.crc32(trip_id.encode()) % MAX_DELAY_S
+        start_epoch = self.arranged_start_epochs.get((trip_id, service_date), late_epoch)
+        return Run(line, trip_id, service_date, scheduled_epoch, start_epoch)
 
 
 def create_message(now: datetime) -> FeedMessage:

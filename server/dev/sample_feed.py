@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass
 from functools import cache
-from itertools import pairwise
+from itertools import pairwise, product
 
 from dev.gtfs_zip import build_zip, format_csv, format_time
 from dev.sample_network import ROUTES, STOPS, TWO_PLATFORM_STOP_IDS, SampleRoute, SampleStop
@@ -53,7 +53,6 @@ def list_sample_lines(city_id: str) -> list[SampleLine]:
 def build_sample_feed(city_id: str) -> bytes:
     lines = list_sample_lines(city_id)
     stops = {stop_id: stop for line in lines for stop_id, stop in line.stops.items()}
-    trips = [(line, start_s) for line in lines for start_s in line.start_times_s]
     files = {
         "agency.txt": format_csv(
             "agency_name,agency_url,agency_timezone",
@@ -79,35 +78,45 @@ def build_sample_feed(city_id: str) -> bytes:
                 for line, back in zip(lines[0::2], lines[1::2], strict=True)
             ],
         ),
-        "shapes.txt": format_csv(
-            "shape_id,shape_pt_sequence,shape_pt_lat,shape_pt_lon",
-            [
-                (line.shape_id, index, *point)
-                for line in lines
-                for index, point in enumerate(zip(line.path.lats, line.path.lngs, strict=True))
-            ],
-        ),
-        "trips.txt": format_csv(
-            "trip_id,route_id,service_id,trip_headsign,direction_id,shape_id",
-            [
-                (
-                    *(line.get_trip_id(start_s), line.route_id, "daily"),
-                    *(line.headsign, line.direction_id, line.shape_id),
-                )
-                for line, start_s in trips
-            ],
-        ),
-        "stop_times.txt": format_csv(
-            "trip_id,stop_sequence,stop_id,arrival_time,departure_time",
-            [
-                (line.get_trip_id(start_s), index + 1, stop_id, time, time)
-                for line, start_s in trips
-                for index, stop_id in enumerate(line.stops)
-                for time in [format_time(start_s + line.stop_offsets_s[index])]
-            ],
-        ),
+        "shapes.txt": _format_shapes(lines),
+        "trips.txt": _format_trips(lines),
+        "stop_times.txt": _format_stop_times(lines),
     }
     return build_zip(files)
+
+
+def _format_shapes(lines: list[SampleLine]) -> str:
+    rows = [
+        (line.shape_id, index, *point)
+        for line in lines
+        for index, point in enumerate(zip(line.path.lats, line.path.lngs, strict=True))
+    ]
+    return format_csv("shape_id,shape_pt_sequence,shape_pt_lat,shape_pt_lon", rows)
+
+
+def _format_trips(lines: list[SampleLine]) -> str:
+    rows = [
+        (
+            line.get_trip_id(start_s),
+            line.route_id,
+            "daily",
+            line.headsign,
+            line.direction_id,
+            line.shape_id,
+        )
+        for line in lines
+        for start_s in line.start_times_s
+    ]
+    return format_csv("trip_id,route_id,service_id,trip_headsign,direction_id,shape_id", rows)
+
+
+def _format_stop_times(lines: list[SampleLine]) -> str:
+    rows = []
+    for line in lines:
+        for start_s, (index, stop_id) in product(line.start_times_s, enumerate(line.stops)):
+            time = format_time(start_s + line.stop_offsets_s[index])
+            rows.append((line.get_trip_id(start_s), index + 1, stop_id, time, time))
+    return format_csv("trip_id,stop_sequence,stop_id,arrival_time,departure_time", rows)
 
 
 def _build_line(city_id: str, route_id: str, route: SampleRoute, direction_id: int) -> SampleLine:

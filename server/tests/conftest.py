@@ -1,27 +1,17 @@
 """Fixtures: the application with fakes, on a migrated PostgreSQL database of its own."""
 
-from uuid import uuid4
-
 import pytest
 
-from dev.databases import create_database, drop_database, get_database_url
-from gulrah.database import Database
-from gulrah.migrations.runner import upgrade_database
+from dev.databases import create_temporary_database, generate_database_url, open_migrated_database
 from tests.support.environment import create_environment
 from tests.support.sockets import run_socket_server
 
 
 @pytest.fixture(scope="session")
 async def database_url():
-    url = get_database_url(f"gulrah_test_{uuid4().hex[:12]}")
-    await create_database(url)
-    try:
-        database = Database(url)
-        await upgrade_database(database)
-        await database.close()
+    url = generate_database_url("gulrah_test")
+    async with create_temporary_database(url), open_migrated_database(url):
         yield url
-    finally:
-        await drop_database(url)
 
 
 @pytest.fixture
