@@ -33,7 +33,7 @@ async def test_alert_is_delivered_during_a_backlog_of_requests_and_retries(env, 
     assert len(env.authority.sent) == 1
 
 
-async def test_retry_joins_the_waiting_request_of_a_phone_that_gave_up(env, rider):
+async def test_retry_joins_the_waiting_request_that_the_phone_cancelled(env, rider):
     alert_id = str(uuid4())
     async with hold_all_connections(env, {Workload.ALERT}):
         first_request = asyncio.create_task(rider.raise_alert(id=alert_id, location=None))

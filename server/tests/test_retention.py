@@ -41,7 +41,7 @@ async def test_day_old_coordinates_are_hidden_before_the_job_runs(env, rider, co
     assert (await contact.list_incoming_alerts())[0]["location"] is None
 
 
-async def test_expired_share_takes_its_point_along(env, rider, contact):
+async def test_point_is_deleted_with_its_expired_share(env, rider, contact):
     await rider.start_share(contact)
     await rider.send_point(lat=LATITUDE)
 

@@ -40,7 +40,7 @@ SOCKET_BODY_BY_EVENT_NAME = {
 }
 
 
-def for_malformed_values(test):
+def given_malformed_values(test):
     for value in EDGE_VALUES:
         test = example(value=value)(test)
     return settings(
@@ -64,6 +64,14 @@ def list_variants(valid, value):
             for variant in (value, *list_variants(field, value))
         ]
     return []
+
+
+def list_input_variants(inputs, value):
+    return [
+        inputs | {location: variant}
+        for location, valid in inputs.items()
+        for variant in list_variants(valid, value)
+    ]
 
 
 @pytest.fixture
@@ -91,22 +99,20 @@ async def check_outcome(env, requests):
 @pytest.mark.parametrize(
     "operation", [item for item in OPERATIONS_WITH_INPUT if item is not RAISE_ALERT], ids=str
 )
-@for_malformed_values
+@given_malformed_values
 async def test_route_survives_a_malformed_field(requests, check_outcome, operation, value):
     request = requests[operation.id]
 
-    for location, valid in request.inputs.items():
-        for variant in list_variants(valid, value):
-            inputs = request.inputs | {location: variant}
-            response = await send_request(request.sender, operation, inputs)
+    for inputs in list_input_variants(request.inputs, value):
+        response = await send_request(request.sender, operation, inputs)
 
-            assert response.status_code < 500, inputs
-            if response.is_error:
-                ErrorBody.model_validate_json(response.content)
-            await check_outcome(is_refused=response.is_error)
+        assert response.status_code < 500, inputs
+        if response.is_error:
+            ErrorBody.model_validate_json(response.content)
+        await check_outcome(is_refused=response.is_error)
 
 
-@for_malformed_values
+@given_malformed_values
 async def test_alert_with_a_valid_id_is_accepted_whatever_else_it_holds(
     requests, check_outcome, value
 ):
@@ -122,7 +128,7 @@ async def test_alert_with_a_valid_id_is_accepted_whatever_else_it_holds(
         await check_outcome(is_refused=False)
 
 
-@for_malformed_values
+@given_malformed_values
 async def test_alert_with_a_malformed_id_is_refused(requests, check_outcome, value):
     sender = requests["raise_alert"].sender
 
@@ -147,7 +153,7 @@ async def test_routes_refuse_a_malformed_body(requests, check_outcome, content_t
     await check_outcome(is_refused=True)
 
 
-@for_malformed_values
+@given_malformed_values
 async def test_malformed_token_is_unauthorized(env, value):
     token = encode_for_url(value).translate(None, b"\x00\r\n")
 
@@ -157,7 +163,7 @@ async def test_malformed_token_is_unauthorized(env, value):
 
 
 @pytest.mark.parametrize("method", ["GET", "POST"])
-@for_malformed_values
+@given_malformed_values
 async def test_alert_page_refuses_a_malformed_address(env, check_outcome, method, value):
     text = quote(encode_for_url(value), safe="")
 
@@ -166,7 +172,7 @@ async def test_alert_page_refuses_a_malformed_address(env, check_outcome, method
     await check_outcome(is_refused=True)
 
 
-@for_malformed_values
+@given_malformed_values
 async def test_deletion_page_survives_a_malformed_field(env, requests, check_outcome, value):
     valid = {"phone": requests["send_point"].sender.phone, "code": "", "is_code_sent": "true"}
     headers = {"Content-Type": "application/x-www-form-urlencoded"}
@@ -197,7 +203,7 @@ async def socket(requests, connect_socket):
 
 
 @pytest.mark.parametrize("event_name", [event.name for event in SOCKET_EVENTS])
-@for_malformed_values
+@given_malformed_values
 async def test_socket_event_survives_a_malformed_field(socket, check_outcome, event_name, value):
     for body in (value, *list_variants(SOCKET_BODY_BY_EVENT_NAME[event_name], value)):
         result = await socket.call(event_name, body)
@@ -206,7 +212,7 @@ async def test_socket_event_survives_a_malformed_field(socket, check_outcome, ev
         await check_outcome(is_refused="code" in result)
 
 
-@for_malformed_values
+@given_malformed_values
 async def test_socket_with_a_malformed_token_is_refused(rider, connect_socket, value):
     rider.token = value
 

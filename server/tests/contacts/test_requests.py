@@ -3,10 +3,11 @@ import asyncio
 import pytest
 
 UNKNOWN_PHONE = "+923009990000"
+IDENTITY_FIELDS = {"id", "phone", "formattedPhone"}
 
 
 def remove_identity(contact):
-    return {k: v for k, v in contact.items() if k not in {"id", "phone", "formattedPhone"}}
+    return {name: value for name, value in contact.items() if name not in IDENTITY_FIELDS}
 
 
 async def request_unknown_numbers(rider, count):

@@ -2,12 +2,18 @@ import asyncio
 from datetime import timedelta
 
 import pytest
-from sqlalchemy import delete, select
+from sqlalchemy import select
 
 from gulrah.ratings.jobs import purge_rating_receipts
 from gulrah.ratings.models import RatingReceipt, SafetyRating
-from gulrah.users.models import User
-from tests.support.ratings import build_rating, get_area, get_point, submit_rating, submit_scores
+from tests.support.ratings import (
+    build_rating,
+    get_area,
+    get_point,
+    search_areas,
+    submit_rating,
+    submit_scores,
+)
 
 HOUR_MS = timedelta(hours=1) // timedelta(milliseconds=1)
 
@@ -20,11 +26,6 @@ async def list_scores(env):
 async def reach_daily_limit(rider):
     for _ in range(50):
         await submit_rating(rider)
-
-
-async def delete_user(env, rider):
-    async with env.database.begin() as uow:
-        await uow.session.execute(delete(User).where(User.id == rider.id))
 
 
 @pytest.mark.parametrize("elapsed_hours", [1, 25])
@@ -125,7 +126,7 @@ async def test_refused_rating_leaves_no_area_behind(rider):
 
     await rider.post("/ratings", json=build_rating(fix=get_point(row_offset=1)))
 
-    assert len(await rider.post_json("/areas/search", get_point() | {"level": 0})) == 1
+    assert len(await search_areas(rider)) == 1
 
 
 async def test_fix_at_the_limits_is_accepted(rider):
@@ -172,7 +173,7 @@ async def test_rider_without_a_profile_cannot_rate(env):
 async def test_deleting_a_user_keeps_her_rating_without_her_id(env, rider):
     await submit_rating(rider, 2)
 
-    await delete_user(env, rider)
+    await rider.delete("/me")
 
     async with env.database.begin() as uow:
         rating = (await uow.session.scalars(select(SafetyRating))).one()
@@ -184,7 +185,7 @@ async def test_deleting_a_user_leaves_the_area_unchanged(env, rider, stranger):
     await submit_rating(rider, 2, tags=["crowded"])
     area_before = await get_area(stranger)
 
-    await delete_user(env, rider)
+    await rider.delete("/me")
 
     assert await get_area(stranger) == area_before
 

@@ -59,7 +59,7 @@ class LocationAccessMachine(RuleBasedStateMachine):
         is_sharing = expires_at is not None and expires_at > self.env.clock()
         return is_sharing or viewer in self.alert_recipients.get(sharer, ())
 
-    def unlink(self, pair):
+    def remove_link(self, pair):
         for sharer, viewer in (pair, pair[::-1]):
             self.links.discard((sharer, viewer))
             self.share_expiries.pop((sharer, viewer), None)
@@ -111,14 +111,14 @@ class LocationAccessMachine(RuleBasedStateMachine):
     def remove_contact(self, pair):
         if self.act_on_contact(pair, "DELETE"):
             self.requests -= {pair, pair[::-1]}
-            self.unlink(pair)
+            self.remove_link(pair)
 
     @rule(pair=ANY_PAIR)
     def block_contact(self, pair):
         if self.act_on_contact(pair, "POST", "/block"):
             self.requests -= {pair, pair[::-1]}
             self.blocks.add(pair)
-            self.unlink(pair)
+            self.remove_link(pair)
 
     @rule(pair=ANY_PAIR, duration_s=st.sampled_from([3600, 14400]))
     def start_share(self, pair, duration_s):

@@ -77,48 +77,52 @@ async def arrange_requests(env):
     alert = await rider.raise_alert()
     code = await request_code(env)
 
-    def by_rider(**inputs):
+    def build_rider_request(**inputs):
         return ExampleRequest(rider, inputs)
 
-    def by_contact(**inputs):
+    def build_contact_request(**inputs):
         return ExampleRequest(contact, inputs)
 
     city = {"cityId": "karachi"}
     check_in_path = {"check_in_id": check_in["id"]}
     new_alert = {"id": str(uuid4()), "ageMs": 0, "location": build_point(batteryLevel=0.5)}
     return {
-        "request_code": by_rider(body={"phone": "0300 7654321", "language": "en"}),
-        "sign_in": by_rider(
+        "request_code": build_rider_request(body={"phone": "0300 7654321", "language": "en"}),
+        "sign_in": build_rider_request(
             body={"phone": PHONE, "code": code, "language": "en", "isWomanRider": True}
         ),
-        "update_profile": by_rider(body=city | {"displayName": "Sana", "emergencyNote": "Asthma"}),
-        "update_language": by_rider(body={"language": "ur"}),
-        "update_push_token": by_rider(body={"token": "device-token", "platform": "ios"}),
-        "request_contact": by_rider(body={"phone": "0300 7654321"}),
-        "accept_contact": by_rider(path={"contact_id": request["id"]}),
-        "block_contact": by_rider(path={"contact_id": link["id"]}),
-        "unblock_contact": by_rider(path={"contact_id": block["id"]}),
-        "remove_contact": by_rider(path={"contact_id": link["id"]}),
-        "start_share": by_rider(path={"viewer_id": contact.id}, body={"expiresInS": 60}),
-        "stop_share": by_rider(path={"viewer_id": contact.id}),
-        "send_point": by_rider(body=build_point(batteryLevel=0.5)),
-        "raise_alert": by_contact(body=new_alert | {"excludedContactIds": [str(uuid4())]}),
-        "resolve_alert": by_rider(path={"request_id": alert["id"]}),
-        "get_incoming_alert": by_contact(path={"alert_id": alert["id"]}),
-        "acknowledge_alert": by_contact(path={"alert_id": alert["id"]}),
-        "start_check_in": by_contact(body=build_check_in(rider)),
-        "extend_check_in": by_rider(
+        "update_profile": build_rider_request(
+            body=city | {"displayName": "Sana", "emergencyNote": "Asthma"}
+        ),
+        "update_language": build_rider_request(body={"language": "ur"}),
+        "update_push_token": build_rider_request(body={"token": "device-token", "platform": "ios"}),
+        "request_contact": build_rider_request(body={"phone": "0300 7654321"}),
+        "accept_contact": build_rider_request(path={"contact_id": request["id"]}),
+        "block_contact": build_rider_request(path={"contact_id": link["id"]}),
+        "unblock_contact": build_rider_request(path={"contact_id": block["id"]}),
+        "remove_contact": build_rider_request(path={"contact_id": link["id"]}),
+        "start_share": build_rider_request(path={"viewer_id": contact.id}, body={"expiresInS": 60}),
+        "stop_share": build_rider_request(path={"viewer_id": contact.id}),
+        "send_point": build_rider_request(body=build_point(batteryLevel=0.5)),
+        "raise_alert": build_contact_request(
+            body=new_alert | {"excludedContactIds": [str(uuid4())]}
+        ),
+        "resolve_alert": build_rider_request(path={"request_id": alert["id"]}),
+        "get_incoming_alert": build_contact_request(path={"alert_id": alert["id"]}),
+        "acknowledge_alert": build_contact_request(path={"alert_id": alert["id"]}),
+        "start_check_in": build_contact_request(body=build_check_in(rider)),
+        "extend_check_in": build_rider_request(
             path=check_in_path, body={"deadlineAt": check_in["deadlineAt"]}
         ),
-        "confirm_arrival": by_rider(path=check_in_path),
-        "cancel_check_in": by_rider(path=check_in_path),
-        "get_stop_list": by_rider(path=city),
-        "get_route_schedule": by_rider(path=city, query={"routeId": "R1"}),
-        "list_arrivals": by_rider(body=city | {"stopIds": ["A"], "limit": 3}),
-        "get_trip_detail": by_rider(
+        "confirm_arrival": build_rider_request(path=check_in_path),
+        "cancel_check_in": build_rider_request(path=check_in_path),
+        "get_stop_list": build_rider_request(path=city),
+        "get_route_schedule": build_rider_request(path=city, query={"routeId": "R1"}),
+        "list_arrivals": build_rider_request(body=city | {"stopIds": ["A"], "limit": 3}),
+        "get_trip_detail": build_rider_request(
             body=city | {"tripId": "T1", "tripStartEpoch": get_epoch("12:10")}
         ),
-        "submit_rating": by_rider(body=build_rating(tags=["crowded"])),
-        "get_area": by_rider(body=get_point()),
-        "search_areas": by_rider(body=get_point() | {"level": 0}),
+        "submit_rating": build_rider_request(body=build_rating(tags=["crowded"])),
+        "get_area": build_rider_request(body=get_point()),
+        "search_areas": build_rider_request(body=get_point() | {"level": 0}),
     }

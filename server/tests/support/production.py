@@ -10,8 +10,8 @@ from dev.processes import create_server_process
 from gulrah.cities.service import update_city
 from gulrah.production.app import create_production_app
 from gulrah.production.settings import ProductionSettings
-from tests.support.rider import Rider
-from tests.support.sockets import TIMEOUT_S, RecordingSocket
+from tests.support.rider import BASE_URL, Rider
+from tests.support.sockets import RecordingSocket
 
 
 def set_environment(monkeypatch, variables):
@@ -40,11 +40,12 @@ class Deployment(AsyncExitStack):
         server = create_server_process(self.directory, self.variables | variables, *options)
         return await self.enter_async_context(server)
 
-    def create_app(self, monkeypatch, **variables):
+    def create_app_client(self, monkeypatch, **variables):
+        """Return a client of the production application, which runs in this process."""
         set_environment(monkeypatch, self.variables | variables)
         app = create_production_app(ProductionSettings())
         self.push_async_callback(app.state.context.database.close)
-        return app
+        return httpx.AsyncClient(transport=httpx.ASGITransport(app), base_url=BASE_URL)
 
     async def create_client(self, server):
         client = httpx.AsyncClient(base_url=server.url, trust_env=False, timeout=60)
@@ -61,12 +62,7 @@ class Deployment(AsyncExitStack):
 
     async def connect_socket(self, rider, server):
         socket = RecordingSocket(await self.enter_async_context(aiohttp.ClientSession()))
-        await socket.client.connect(
-            server.url,
-            auth={"token": rider.token},
-            transports=["websocket"],
-            wait_timeout=TIMEOUT_S,
-        )
+        await socket.connect(server.url, rider)
         self.push_async_callback(socket.client.disconnect)
         return socket
 

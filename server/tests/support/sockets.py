@@ -23,6 +23,10 @@ class RecordingSocket:
         self.events = []
         self.client.on("*", lambda name, data: self.events.append((name, data)))
 
+    async def connect(self, url, rider):
+        auth = {"token": rider.token}
+        await self.client.connect(url, auth=auth, transports=["websocket"], wait_timeout=TIMEOUT_S)
+
     async def call(self, name, data=None):
         return await self.client.call(name, data, timeout=TIMEOUT_S)
 
@@ -60,10 +64,7 @@ async def run_socket_server(app):
         async def connect_socket(rider):
             rider_socket = RecordingSocket(http_session)
             sockets.append(rider_socket)
-            auth = {"token": rider.token}
-            await rider_socket.client.connect(
-                url, auth=auth, transports=["websocket"], wait_timeout=TIMEOUT_S
-            )
+            await rider_socket.connect(url, rider)
             return rider_socket
 
         try:

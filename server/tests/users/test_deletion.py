@@ -1,10 +1,8 @@
-from uuid import uuid4
-
 import pytest
 
 from tests.support.auth import request_code
 from tests.support.feeds import import_feed
-from tests.support.rider import build_point
+from tests.support.ratings import submit_rating
 from tests.support.sockets import wait_until
 from tests.support.trips import start_check_in
 
@@ -28,8 +26,7 @@ async def active_rider(env, rider, stranger):
         await sharer.send_point()
     await rider.raise_alert()
     await user.resolve_alert((await user.raise_alert())["id"])
-    rating = {"id": str(uuid4()), "score": 2, "tags": [], "fix": build_point(), "ageMs": 0}
-    await user.post_json("/ratings", rating)
+    await submit_rating(user)
     return user
 
 

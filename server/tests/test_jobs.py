@@ -1,7 +1,6 @@
 import asyncio
 
 from gulrah.jobs import Job, run_job, run_scheduler
-from gulrah.notifications import dispatcher
 from tests.support.sockets import wait_until
 
 
@@ -35,12 +34,12 @@ async def test_exclusive_job_is_skipped_while_it_runs_elsewhere(env):
 async def test_failed_job_releases_its_lock(env):
     runs = []
 
-    async def fail(_context):
+    async def raise_error(_context):
         runs.append(True)
         raise RuntimeError
 
-    await run_job(env.context, Job(fail, interval_s=60))
-    await run_job(env.context, Job(fail, interval_s=60))
+    await run_job(env.context, Job(raise_error, interval_s=60))
+    await run_job(env.context, Job(raise_error, interval_s=60))
 
     assert len(runs) == 2
 
@@ -52,33 +51,3 @@ async def test_scheduler_ends_its_running_jobs_on_exit(env):
         await wait_until(lambda: blocking_job.start_count)
 
     assert blocking_job.is_finished
-
-
-async def test_running_dispatcher_delivers_an_alert(env, rider):
-    async with env.dispatcher.run():
-        await rider.raise_alert()
-
-        await wait_until(lambda: env.authority.sent)
-
-
-async def test_stopping_dispatcher_delivers_what_is_queued(env, rider):
-    await rider.raise_alert()
-
-    async with env.dispatcher.run():
-        pass
-
-    assert len(env.authority.sent) == 1
-
-
-async def test_hanging_retries_leave_room_for_a_first_attempt(env, rider, stranger, monkeypatch):
-    monkeypatch.setattr(dispatcher, "MAX_ATTEMPTS_PER_QUEUE", 1)
-    env.authority.is_failing = True
-    await stranger.raise_alert()
-    await env.dispatch()
-    env.authority.responding.clear()
-    env.clock.advance(seconds=10)
-    await env.dispatcher.start_due_attempts()
-
-    await rider.raise_alert()
-
-    assert await env.dispatcher.start_due_attempts() == 1

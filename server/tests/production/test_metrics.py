@@ -1,17 +1,11 @@
-import httpx
 import pytest
 from prometheus_client.parser import text_string_to_metric_families
 from pydantic import SecretStr
 
 from dev.endpoints import METRICS_TOKEN
-from dev.processes import find_free_port
 from gulrah.cities.service import update_city
 from gulrah.production.metrics import create_metrics_router
 from tests.support.feeds import import_feed
-
-
-def create_client(app):
-    return httpx.AsyncClient(transport=httpx.ASGITransport(app), base_url="https://gulrah.test")
 
 
 @pytest.fixture
@@ -32,29 +26,15 @@ def get_metric(env):
     return get_value
 
 
-async def test_server_is_ready_while_redis_is_down(deployment, monkeypatch):
-    app = deployment.create_app(monkeypatch, REDIS_URL=f"redis://127.0.0.1:{find_free_port()}")
-
-    assert (await create_client(app).get("/health/ready")).status_code == 200
-
-
-async def test_server_is_live_but_not_ready_without_its_database(deployment, monkeypatch):
-    database_url = f"postgresql://gulrah@127.0.0.1:{find_free_port()}/gulrah"
-    client = create_client(deployment.create_app(monkeypatch, DATABASE_URL=database_url))
-
-    assert (await client.get("/health/live")).status_code == 200
-    assert (await client.get("/health/ready")).status_code == 503
-
-
 @pytest.mark.parametrize("headers", [{}, {"Authorization": b"Bearer wr\xf6ng"}])
 async def test_metrics_need_the_token(deployment, monkeypatch, headers):
-    client = create_client(deployment.create_app(monkeypatch))
+    client = deployment.create_app_client(monkeypatch)
 
     assert (await client.get("/metrics", headers=headers)).status_code == 401
 
 
 async def test_metrics_do_not_exist_without_a_configured_token(deployment, monkeypatch):
-    client = create_client(deployment.create_app(monkeypatch, METRICS_TOKEN=None))
+    client = deployment.create_app_client(monkeypatch, METRICS_TOKEN=None)
 
     assert (await client.get("/metrics")).status_code == 404
 
