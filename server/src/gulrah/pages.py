@@ -31,6 +31,10 @@ def isolate_direction(text: str) -> str:
     return f"\u2066{text}\u2069"
 
 
+def prevent_line_breaks(text: str) -> str:
+    return text.replace(" ", "\u00a0")
+
+
 def render_page(
     template_name: str, language: Language, *, status_code: int = 200, **values: object
 ) -> HTMLResponse:

@@ -43,7 +43,7 @@ async def test_opening_the_link_does_not_acknowledge(env, rider, link):
 async def test_mark_received_acknowledges(env, rider, link):
     response = await env.client.post(link, follow_redirects=True)
 
-    assert "Marked received at 12:00 pm, 11 Jan" in response.text
+    assert "Marked received at 12:00\u00a0pm,\u00a011\u00a0Jan" in response.text
     assert (await rider.get_own_alert())["status"] == "acknowledged"
 
 

@@ -14,7 +14,7 @@ from gulrah.auth.phones import format_phone
 from gulrah.cities.service import get_city
 from gulrah.dependencies import ContextDep, UnitOfWorkDep
 from gulrah.i18n import Language, translate
-from gulrah.pages import render_message_page, render_page
+from gulrah.pages import prevent_line_breaks, render_message_page, render_page
 from gulrah.unit_of_work import UnitOfWork
 from gulrah.users.models import User
 
@@ -59,7 +59,7 @@ async def render_alert_page(
     city = await get_city(uow, city_id=(await uow.session.get_one(Alert, alert.id)).city_id)
 
     def format_time(time: datetime) -> str:
-        return phrases.format_local_time(language, time, city.timezone)
+        return prevent_line_breaks(phrases.format_local_time(language, time, city.timezone))
 
     if alert.resolved_at:
         time = format_time(alert.resolved_at)
