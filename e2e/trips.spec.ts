@@ -2,24 +2,23 @@ import type { Page } from '@playwright/test';
 
 import { openNearestStop } from './support/buses';
 import { updateDevice } from './support/device';
+import { advanceClockToEvening } from './support/serverClock';
 import { expect, test } from './support/test';
 import { passAnswerTimeout, passDeadline, startCheckIn } from './support/trips';
+import { getVisibleText } from './support/visibleText';
 
 /** A point goes out every 30 s. */
 const POINT_TIMEOUT_MS = 60_000;
 
-const getText = (page: Page, text: string | RegExp) =>
-  page.getByText(text).filter({ visible: true });
-
-/** Starts a trip from Nursery to the next bus's last stop, watched by her only contact. */
+/** Starts a trip from Nursery to Tower, watched by her only contact. */
 async function startTripInApp(page: Page): Promise<void> {
   await openNearestStop(page);
   await page.getByRole('button', { name: 'Watch my trip' }).click();
   const destinations = page.getByRole('radiogroup', { name: 'Where do you get off?' });
-  await destinations.getByRole('radio').last().click();
+  await destinations.getByRole('radio', { name: 'Tower' }).click();
   await page.getByRole('button', { name: 'Start watching' }).click();
   await page.getByRole('button', { name: 'Not now' }).click();
-  await expect(getText(page, 'She can see where you are')).toBeVisible();
+  await expect(getVisibleText(page, 'She can see where you are')).toBeVisible();
 }
 
 async function createPair(createRider) {
@@ -28,6 +27,8 @@ async function createPair(createRider) {
   await sana.linkTo(amna);
   return { sana, amna };
 }
+
+test.beforeEach(({ server }) => advanceClockToEvening(server));
 
 test('CHECKIN01 she arrives, sharing ends and the watcher is told', async ({
   server,
@@ -46,8 +47,10 @@ test('CHECKIN01 she arrives, sharing ends and the watcher is told', async ({
     position: { lat: own.destinationLat, lng: own.destinationLng, accuracyM: 10 },
   });
 
-  await expect(getText(amnaPage, 'Sana has arrived')).toBeVisible({ timeout: POINT_TIMEOUT_MS });
-  await expect(getText(amnaPage, 'Location not shared')).toBeVisible();
+  await expect(getVisibleText(amnaPage, 'Sana has arrived')).toBeVisible({
+    timeout: POINT_TIMEOUT_MS,
+  });
+  await expect(getVisibleText(amnaPage, 'Location not shared')).toBeVisible();
   await expect(sanaPage.getByRole('button', { name: 'Share my location' })).toBeVisible();
   await server.waitForMessage(
     ({ recipient, text }) => recipient === amna.phone && /arrived/.test(text),
@@ -75,7 +78,7 @@ test('CHECKIN02 with her app closed, the watcher is told once and the authority 
   await passAnswerTimeout(server);
 
   await amnaPage.getByRole('button', { name: 'Sana has not arrived' }).click();
-  await expect(getText(amnaPage, /Her phone's battery was at \d+%/)).toBeVisible();
+  await expect(getVisibleText(amnaPage, /Her phone's battery was at \d+%/)).toBeVisible();
   const messages = await server.listMessages();
   const newMessages = messages.slice(0, messages.length - earlierMessages.length);
   expect(newMessages.filter(isOverduePush)).toHaveLength(1);

@@ -4,17 +4,14 @@ import { openNearestStop } from '../support/buses';
 import { captureScreen } from '../support/capture';
 import { restartApp, updateDevice } from '../support/device';
 import { failRequests } from '../support/requests';
+import { advanceClockToEvening } from '../support/serverClock';
 import { expect, test } from '../support/test';
 import { passAnswerTimeout, passDeadline, startCheckIn } from '../support/trips';
+import { captureOnceShown } from '../support/visibleText';
 
 const LONG_NAME = 'Syeda Mehr-un-Nisa Fatima Zahra Siddiqui';
 
 const pressButton = (page: Page, name: string) => page.getByRole('button', { name }).click();
-
-async function captureOnceShown(page: Page, text: string | RegExp, name: string): Promise<void> {
-  await expect(page.getByText(text).filter({ visible: true }).last()).toBeVisible();
-  await captureScreen(page, `trips/${name}`);
-}
 
 async function createTrio(createRider) {
   const sana = await createRider();
@@ -23,6 +20,8 @@ async function createTrio(createRider) {
   await sana.linkTo(amna, hira);
   return { sana, amna, hira };
 }
+
+test.beforeEach(({ server }) => advanceClockToEvening(server));
 
 test('starting a trip', async ({ createRider, openApp }) => {
   const page = await openApp((await createTrio(createRider)).sana);
@@ -34,24 +33,24 @@ test('starting a trip', async ({ createRider, openApp }) => {
 
   await destinations.getByRole('radio').last().click();
   await page.getByRole('checkbox', { name: 'Amna' }).click();
-  await captureOnceShown(page, 'Change', 'start-filled');
+  await captureOnceShown(page, 'Change', 'trips/start-filled');
   await failRequests(page, '**/v1/check-ins');
   await pressButton(page, 'Start watching');
-  await captureOnceShown(page, "Your trip isn't being watched yet", 'start-failed');
+  await captureOnceShown(page, "Your trip isn't being watched yet", 'trips/start-failed');
 
   await page.unrouteAll();
   await pressButton(page, 'Start watching');
   await pressButton(page, 'Not now');
-  await captureOnceShown(page, 'She can see where you are', 'home');
+  await captureOnceShown(page, 'She can see where you are', 'trips/home');
   await pressButton(page, 'End this trip');
-  await captureOnceShown(page, 'Keep watching', 'end-confirmation');
+  await captureOnceShown(page, 'Keep watching', 'trips/end-confirmation');
   await pressButton(page, 'Keep watching');
 
   await updateDevice(page, { isAirplaneMode: true });
   await pressButton(page, 'Add 15 min');
-  await captureOnceShown(page, /waiting to send/, 'home-extension-waiting');
+  await captureOnceShown(page, /waiting to send/, 'trips/home-extension-waiting');
   await pressButton(page, "I've arrived");
-  await captureOnceShown(page, 'Ending your trip', 'home-arrival-waiting');
+  await captureOnceShown(page, 'Ending your trip', 'trips/home-arrival-waiting');
 });
 
 test('a late trip', async ({ server, createRider, openApp }) => {
@@ -62,22 +61,22 @@ test('a late trip', async ({ server, createRider, openApp }) => {
   await sana.request('POST', '/points', point);
   const amnaPage = await openApp(amna);
   await pressButton(amnaPage, "You're watching Sana's trip");
-  await captureOnceShown(amnaPage, /Gets off at/, 'contact');
+  await captureOnceShown(amnaPage, /Gets off at/, 'trips/contact');
 
   await passDeadline(server, sana);
   const sanaPage = await openApp(sana, { position: null });
-  await captureOnceShown(sanaPage, "I'm fine, add 15 min", 'prompt');
+  await captureOnceShown(sanaPage, "I'm fine, add 15 min", 'trips/prompt');
   await passAnswerTimeout(server);
-  await captureOnceShown(sanaPage, /were told/, 'prompt-overdue');
+  await captureOnceShown(sanaPage, /were told/, 'trips/prompt-overdue');
   await pressButton(sanaPage, 'Back');
-  await captureOnceShown(sanaPage, 'Arrive by', 'home-overdue');
+  await captureOnceShown(sanaPage, 'Arrive by', 'trips/home-overdue');
 
   await restartApp(amnaPage);
-  await captureOnceShown(amnaPage, 'Sana has not arrived', 'contact-home-overdue');
+  await captureOnceShown(amnaPage, 'Sana has not arrived', 'trips/contact-home-overdue');
   await pressButton(amnaPage, 'Sana has not arrived');
-  await captureOnceShown(amnaPage, /battery/, 'contact-overdue');
+  await captureOnceShown(amnaPage, /battery/, 'trips/contact-overdue');
   await sana.request('POST', `/check-ins/${checkIn.id}/arrive`);
-  await captureOnceShown(amnaPage, 'Sana has arrived', 'contact-arrived');
+  await captureOnceShown(amnaPage, 'Sana has arrived', 'trips/contact-arrived');
 });
 
 test('a watcher with a long name, who then leaves', async ({ createRider, openApp }) => {
@@ -86,11 +85,11 @@ test('a watcher with a long name, who then leaves', async ({ createRider, openAp
   await sana.linkTo(watcher);
   await startCheckIn(sana, watcher);
   const page = await openApp(sana);
-  await captureOnceShown(page, LONG_NAME, 'home-long-name');
+  await captureOnceShown(page, LONG_NAME, 'trips/home-long-name');
 
   const [contact] = await watcher.request('GET', '/contacts');
   await watcher.request('DELETE', `/contacts/${contact.id}`);
-  await captureOnceShown(page, /Nobody is watching/, 'home-no-watchers');
+  await captureOnceShown(page, /Nobody is watching/, 'trips/home-no-watchers');
 });
 
 test('readiness', async ({ createRider, openApp }) => {
@@ -98,7 +97,7 @@ test('readiness', async ({ createRider, openApp }) => {
   const page = await openApp(sana);
   await openNearestStop(page);
   await pressButton(page, 'Watch my trip');
-  await captureOnceShown(page, 'Add someone you trust', 'start-no-contacts');
+  await captureOnceShown(page, 'Add someone you trust', 'trips/start-no-contacts');
 
   await updateDevice(page, {
     locationPermission: { isPrecise: false },
@@ -106,12 +105,12 @@ test('readiness', async ({ createRider, openApp }) => {
   });
   await restartApp(page);
   await pressButton(page, 'Get your alerts ready');
-  await captureOnceShown(page, 'Allow notifications', 'readiness-missing');
+  await captureOnceShown(page, 'Allow notifications', 'trips/readiness-missing');
 
   await sana.linkTo(await createRider({ name: 'Amna' }));
   await updateDevice(page, {
     locationPermission: { isPrecise: true },
     notificationPermission: 'granted',
   });
-  await captureOnceShown(page, 'Your alerts are ready', 'readiness-ready');
+  await captureOnceShown(page, 'Your alerts are ready', 'trips/readiness-ready');
 });

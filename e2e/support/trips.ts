@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { DevServer } from './DevServer';
 import type { Rider } from './Rider';
+import { advanceClockTo } from './serverClock';
 
 const ANSWER_TIMEOUT_S = 300;
 
@@ -25,10 +26,9 @@ export async function startCheckIn(rider: Rider, ...watchers: Rider[]) {
   });
 }
 
-/** The server's clock must not have been advanced before. */
 export async function passDeadline(server: DevServer, rider: Rider): Promise<void> {
   const { own } = await rider.request('GET', '/check-ins/open');
-  await server.advanceClock((Date.parse(own.deadlineAt) - Date.now()) / 1000 + 1);
+  await advanceClockTo(server, Date.parse(own.deadlineAt) + 1000);
 }
 
 export function passAnswerTimeout(server: DevServer): Promise<void> {
