@@ -73,6 +73,16 @@ async def test_link_expires_after_a_day(env, link):
     assert (await env.client.get(link)).status_code == 404
 
 
+async def test_recipient_added_after_a_day_gets_a_valid_link(env, rider, link):
+    env.clock.advance(hours=25)
+    new_contact = await env.create_contact(rider, has_push_token=False)
+    await env.dispatch()
+
+    [new_link] = re.findall(r"\S+/a/\S+", " ".join(env.list_texts(new_contact)))
+
+    assert (await env.client.get(new_link)).status_code == 200
+
+
 @pytest.mark.parametrize("method", ["GET", "POST"])
 @pytest.mark.parametrize("suffix", ["AAAAAAAA", "!", "ی"])
 async def test_altered_token_is_not_found(env, link, method, suffix):

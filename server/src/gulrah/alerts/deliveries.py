@@ -98,7 +98,7 @@ async def queue_deliveries(
 ) -> None:
     for delivery in deliveries:
         delivery.state = DeliveryState.QUEUED
-        delivery.updated_at = uow.now
+        delivery.queued_at = delivery.updated_at = uow.now
     uow.session.add_all(deliveries)
     await uow.session.flush()
     for delivery in deliveries:

@@ -12,7 +12,7 @@ from uuid import UUID
 
 from sqlalchemy import select
 
-from gulrah.alerts.models import Alert, AlertDelivery
+from gulrah.alerts.models import AlertDelivery
 from gulrah.hashing import compute_keyed_hash
 from gulrah.settings import Settings
 from gulrah.unit_of_work import UnitOfWork
@@ -41,7 +41,7 @@ async def find_delivery_by_token(
     if not hmac.compare_digest(token, create_link_token(settings, delivery_id)):
         return None
     return await uow.session.scalar(
-        select(AlertDelivery)
-        .join(Alert)
-        .where(AlertDelivery.id == delivery_id, Alert.received_at > uow.now - LINK_LIFETIME)
+        select(AlertDelivery).where(
+            AlertDelivery.id == delivery_id, AlertDelivery.queued_at > uow.now - LINK_LIFETIME
+        )
     )

@@ -70,4 +70,6 @@ class AlertDelivery(Base):
     state: Mapped[DeliveryState]
     # The last channel that delivered.
     channel: Mapped[Channel | None]
+    # When the recipient was last alerted. The link's lifetime starts here.
+    queued_at: Mapped[datetime]
     updated_at: Mapped[datetime]

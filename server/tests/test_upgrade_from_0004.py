@@ -53,3 +53,14 @@ async def test_queued_alert_is_delivered_with_its_planned_bus(env, rider, contac
 
     [push] = env.list_pushes(contact, "alert")
     assert push.body.endswith("She planned to take bus P1 to Terminal.")
+
+
+@pytest.mark.parametrize(("age_hours", "expected_status"), [(23, 200), (24, 404)])
+async def test_alert_link_keeps_its_expiry(env, rider, age_hours, expected_status):
+    await rider.raise_alert()
+    await env.dispatch()
+
+    await upgrade_from_0004(env)
+    env.clock.advance(hours=age_hours)
+
+    assert (await env.client.get(env.authority.sent[-1].link)).status_code == expected_status
