@@ -8,9 +8,9 @@ from sqlalchemy import ColumnElement, and_, exists, func, or_, select
 
 from gulrah.ratings.grid import Area, CellRange, get_cell, list_cell_ranges
 from gulrah.ratings.models import AreaSummary, RatingTag, SafetyRating
-from gulrah.ratings.nearest_stops import find_nearest_stops
 from gulrah.ratings.schemas import AreaBounds, AreaSummaryRead, TagCount
 from gulrah.transit.schemas import NearestStop
+from gulrah.transit.stops import find_nearest_stops
 from gulrah.unit_of_work import UnitOfWork
 
 MIN_RATING_COUNT = 3
@@ -52,7 +52,7 @@ async def search_areas(
 
 
 async def build_cell_reads(uow: UnitOfWork, cells: list[AreaTotals]) -> list[AreaSummaryRead]:
-    nearest_stops = await find_nearest_stops(uow, [totals.area.center for totals in cells])
+    nearest_stops = await find_nearest_stops(uow, points=[totals.area.center for totals in cells])
     return list(map(build_area_read, cells, nearest_stops))
 
 
