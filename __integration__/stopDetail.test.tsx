@@ -107,6 +107,14 @@ test('it stops watching under another screen', async () => {
   expect(api.socket.messages.at(-1).name).toBe('arrivals:unwatch');
 });
 
+test('offline, it says so beside the times', async () => {
+  const { device } = await openNurseryStop();
+
+  await runAndSettle(() => device.network.setConnected(false));
+
+  expect(screen.getByText("You're offline")).toBeOnTheScreen();
+});
+
 test('offline, a live time becomes the scheduled one after 2 minutes', async () => {
   const { device } = await openNurseryStop();
   await runAndSettle(() => device.network.setConnected(false));

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ConnectionChip } from '@/components/layout/ConnectionChip';
 import { MapPanel } from '@/components/layout/MapPanel';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
@@ -81,6 +82,8 @@ function StopDetail({ network, stop }: { network: CityNetwork; stop: Stop }): Re
         etaText={nearestBus ? formatEta(nearestBus, nowMs, city) : ''}
       />
       <MapPanel footer={footer}>
+        {/* Not on the map, where a small phone's chip would cover the bus. */}
+        {forecastQuery.data && <ConnectionChip />}
         <QueryView isCompact query={forecastQuery}>
           {(forecast) => (
             <ArrivalList

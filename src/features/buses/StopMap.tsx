@@ -52,6 +52,7 @@ export const StopMap = memo(function StopMap({
   return (
     <RecenterableMap
       recenterLabel={t('buses.map.recenter')}
+      hasConnectionChip={false}
       minSpanM={MIN_MAP_SPAN_M}
       accessibilityLabel={t('buses.map.stopLabel', { stop: name })}
       fitCoordinates={[stop, busPosition ?? stop].map(({ lat, lng }) => ({ lat, lng }))}
