@@ -22,8 +22,10 @@ export class FakeNetwork implements NetworkService {
 
   wrapHttpAdapter(adapter: AxiosAdapter): AxiosAdapter {
     return async (config) => {
-      if (!this.isConnected) throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
-      return adapter(config);
+      const response = this.isConnected ? await adapter(config) : null;
+      // Disconnecting also loses the response to a request that is in flight.
+      if (response && this.isConnected) return response;
+      throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
     };
   }
 
