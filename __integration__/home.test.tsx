@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { AMNA } from '../dev/fakes/api/factories';
 import { setConnected } from './support/actions';
@@ -21,6 +22,14 @@ test('the map shows her, the stop, the route and the bus', async () => {
   for (const id of ['marker-rider', 'marker-stop-nursery', 'polyline-route', 'marker-bus']) {
     expect(screen.getByTestId(`map-${id}`, { includeHiddenElements: true })).toBeOnTheScreen();
   }
+});
+
+test('a short screen with large text leaves out the map', async () => {
+  Dimensions.set({ window: { width: 320, height: 568, scale: 2, fontScale: 2 } });
+
+  await renderAppWithBuses();
+
+  expect(screen.queryByLabelText('Map of the stops around you')).toBeNull();
 });
 
 test("a stop's marker opens the stop", async () => {

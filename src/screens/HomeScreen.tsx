@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { ConnectionChip } from '@/components/layout/ConnectionChip';
 import { MapPanel } from '@/components/layout/MapPanel';
 import { Screen } from '@/components/layout/Screen';
 import { AlertButton } from '@/features/alerts/AlertButton';
@@ -28,6 +29,8 @@ export function HomeScreen(): ReactElement {
   const homeStops = useHomeStops(networkQuery.data, position);
   const isShortScreen = useIsShortScreen();
   const hasLargeText = useHasLargeText();
+  // A map would leave the notices no room. A trip's header is taller, so one constraint is enough.
+  const isMapHidden = ownCheckIn ? isShortScreen || hasLargeText : isShortScreen && hasLargeText;
 
   const header = ownCheckIn ? <TripHeader state={ownCheckIn} /> : <HomeHeader />;
   const content = (
@@ -42,20 +45,22 @@ export function HomeScreen(): ReactElement {
     </>
   );
 
-  // On a short screen or with large text, a trip's header leaves no room for a usable map.
-  if (ownCheckIn && (isShortScreen || hasLargeText)) {
+  if (isMapHidden) {
     return (
       <Screen isScrollable={false} footer={<AlertButton />}>
         <ScrollView bounces={false}>
           {header}
-          <View style={styles.content}>{content}</View>
+          <View style={styles.content}>
+            {!ownCheckIn && networkQuery.data && <ConnectionChip />}
+            {content}
+          </View>
         </ScrollView>
       </Screen>
     );
   }
   return (
     <Screen isScrollable={false}>
-      <ScrollView bounces={false} style={styles.header}>
+      <ScrollView bounces={false} style={[styles.header, hasLargeText && styles.largeTextHeader]}>
         {header}
       </ScrollView>
       <HomeMap network={networkQuery.data} position={position} homeStops={homeStops} />
@@ -65,7 +70,8 @@ export function HomeScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  // With large text the header scrolls, so that it never pushes the Alert button off the screen.
+  // A tall header scrolls, so that it never pushes the Alert button off the screen.
   header: { zIndex: 1, flexGrow: 0, flexShrink: 0, maxHeight: '56%' },
+  largeTextHeader: { maxHeight: '45%' },
   content: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingTop: spacing.md },
 });

@@ -18,6 +18,7 @@ import { Text } from '@/components/ui/Text';
 import { SignedOutNotice } from '@/features/auth/SignedOutNotice';
 import { WelcomeHeader } from '@/features/auth/WelcomeHeader';
 import { useAuth } from '@/hooks/useAuth';
+import { useOwnAlert } from '@/hooks/useOwnAlert';
 import { toAppError } from '@/lib/errors';
 import { phoneSchema } from '@/lib/validation';
 import type { ScreenProps } from '@/navigation/routes';
@@ -28,6 +29,7 @@ const formSchema = z.object({ phone: phoneSchema, isWomanRider: z.boolean().refi
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
   const { t } = useTranslation();
   const { requestCode } = useAuth();
+  const hasOpenAlert = Boolean(useOwnAlert().alert);
   const { control, handleSubmit } = useForm({
     defaultValues: { phone: '', isWomanRider: false },
     resolver: zodResolver(formSchema),
@@ -63,7 +65,8 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
             isLoading={codeRequest.isPending}
             onPress={submitForm}
           />
-          <EmergencyCallButton isQuiet />
+          {/* During an alert, SignedOutNotice has the call button. */}
+          {!hasOpenAlert && <EmergencyCallButton isQuiet />}
         </View>
       }
     >

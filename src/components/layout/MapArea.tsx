@@ -30,7 +30,8 @@ export function MapArea({
 }
 
 const styles = StyleSheet.create({
-  area: { flex: 1, minHeight: size.alertButton },
+  // Tall enough for one marker below whatever is on top.
+  area: { flexGrow: 1, paddingBottom: size.touchTarget },
   map: {
     position: 'absolute',
     top: 0,

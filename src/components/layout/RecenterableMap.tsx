@@ -1,11 +1,12 @@
 import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { ConnectionChip } from '@/components/layout/ConnectionChip';
 import { MapArea } from '@/components/layout/MapArea';
 import { MapCanvas } from '@/components/MapCanvas';
 import { IconButton } from '@/components/ui/IconButton';
 import type { MapViewProps } from '@/services/device/map/types';
-import { radius } from '@/theme/metrics';
+import { radius, spacing } from '@/theme/metrics';
 
 interface RecenterableMapProps extends Omit<MapViewProps, 'fitKey' | 'padding'> {
   recenterLabel: string;
@@ -22,11 +23,20 @@ export function RecenterableMap({
   ...mapProps
 }: RecenterableMapProps): ReactElement {
   const [recenterCount, setRecenterCount] = useState(0);
+  const [chipHeight, setChipHeight] = useState(0);
+  const headerOverlap = isUnderStatusHeader ? radius.header : 0;
+  const chipOverlap = chipHeight > 0 ? spacing.md + chipHeight : 0;
 
   return (
     <MapArea
       isUnderStatusHeader={isUnderStatusHeader}
-      top={hasConnectionChip && <ConnectionChip />}
+      top={
+        hasConnectionChip && (
+          <View onLayout={({ nativeEvent }) => setChipHeight(nativeEvent.layout.height)}>
+            <ConnectionChip />
+          </View>
+        )
+      }
       controls={
         <IconButton
           isFloating
@@ -39,7 +49,7 @@ export function RecenterableMap({
       <MapCanvas
         {...mapProps}
         fitKey={recenterCount}
-        padding={{ top: isUnderStatusHeader ? radius.header : 0, bottom: radius.sheet }}
+        padding={{ top: headerOverlap + chipOverlap, bottom: radius.sheet }}
       />
     </MapArea>
   );

@@ -2,8 +2,8 @@ import { useState, type PropsWithChildren, type ReactElement, type ReactNode } f
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useFooterPlacement } from '@/components/layout/useFooterPlacement';
 import { useBottomInset } from '@/hooks/useBottomInset';
-import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { colors } from '@/theme/colors';
 import { spacing } from '@/theme/metrics';
 
@@ -14,7 +14,7 @@ interface ScreenProps extends PropsWithChildren {
   header?: ReactNode;
   /** A tall StatusHeader that scrolls with the content, so that small phones keep room for it. */
   hero?: ReactNode;
-  /** The main actions. Pinned below the content, except with large text. */
+  /** The main actions. Pinned below the content, unless large text leaves no room. */
   footer?: ReactNode;
   /** With false, the children fill the screen unpadded: a MapArea and a MapPanel, or a FlatList. */
   isScrollable?: boolean;
@@ -30,9 +30,15 @@ export function Screen({
   const topInset = useSafeAreaInsets().top;
   const [isHeroScrolled, setIsHeroScrolled] = useState(false);
   const bottomInset = useBottomInset();
-  const isFooterScrolled = useHasLargeText() && isScrollable;
+  const { isPinned, measureFooter } = useFooterPlacement();
+  const isFooterScrolled = isScrollable && !isPinned;
   const footerView = footer ? (
-    <View style={[styles.footer, { paddingBottom: bottomInset + spacing.lg }]}>{footer}</View>
+    <View
+      onLayout={measureFooter}
+      style={[styles.footer, { paddingBottom: bottomInset + spacing.lg }]}
+    >
+      {footer}
+    </View>
   ) : null;
 
   // Android draws edge to edge and no longer resizes the window, so both platforms need padding.

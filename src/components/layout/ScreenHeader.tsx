@@ -4,10 +4,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BackButton } from '@/components/layout/BackButton';
 import { FocusedStatusBar } from '@/components/layout/FocusedStatusBar';
+import { useTitleVariant } from '@/components/layout/useTitleVariant';
 import { Text } from '@/components/ui/Text';
 import { HeaderAlertButton } from '@/features/alerts/HeaderAlertButton';
 import { OpenAlertBanner } from '@/features/alerts/OpenAlertBanner';
 import { useIsTabScreen } from '@/hooks/useBottomInset';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { colors } from '@/theme/colors';
 import { spacing } from '@/theme/metrics';
 
@@ -20,6 +22,13 @@ interface ScreenHeaderProps {
 export function ScreenHeader({ title, subtitle }: ScreenHeaderProps): ReactElement {
   const insets = useSafeAreaInsets();
   const isTabScreen = useIsTabScreen();
+  const hasLargeText = useHasLargeText();
+  const titleVariant = useTitleVariant();
+  const subtitleText = subtitle !== undefined && (
+    <Text variant="label" color="secondary" numberOfLines={2}>
+      {subtitle}
+    </Text>
+  );
 
   return (
     <View style={[styles.header, { paddingTop: insets.top + spacing.md }]}>
@@ -27,17 +36,14 @@ export function ScreenHeader({ title, subtitle }: ScreenHeaderProps): ReactEleme
       <View style={styles.bar}>
         {!isTabScreen && <BackButton />}
         <View style={styles.titles}>
-          <Text role="heading" variant="title" numberOfLines={2}>
+          <Text role="heading" variant={isTabScreen ? 'title' : titleVariant} numberOfLines={2}>
             {title}
           </Text>
-          {subtitle !== undefined && (
-            <Text variant="label" color="secondary" numberOfLines={2}>
-              {subtitle}
-            </Text>
-          )}
+          {!hasLargeText && subtitleText}
         </View>
         <HeaderAlertButton />
       </View>
+      {hasLargeText && subtitleText}
       <OpenAlertBanner />
     </View>
   );

@@ -5,7 +5,7 @@ import { Text } from '@/components/ui/Text';
 import { colors } from '@/theme/colors';
 import { borderWidth, radius, spacing } from '@/theme/metrics';
 
-// Three columns stop fitting a small phone above this font scale.
+// Three columns stop fitting a regular phone above this font scale.
 const MAX_FONT_SCALE = 1.3;
 
 interface StatStripProps {
@@ -32,6 +32,8 @@ export function StatStrip({ stats }: StatStripProps): ReactElement {
 const styles = StyleSheet.create({
   strip: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: spacing.sm,
     paddingVertical: spacing.sm,
     borderRadius: radius.card,
     backgroundColor: colors.dark.raised,

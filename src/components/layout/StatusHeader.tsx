@@ -4,7 +4,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BackButton } from '@/components/layout/BackButton';
 import { FocusedStatusBar } from '@/components/layout/FocusedStatusBar';
+import { useTitleVariant } from '@/components/layout/useTitleVariant';
 import { Text } from '@/components/ui/Text';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { colors } from '@/theme/colors';
 import { radius, spacing } from '@/theme/metrics';
 
@@ -31,7 +34,7 @@ export function StatusHeader({
   title,
   overline,
   subtitle,
-  titleVariant = 'title',
+  titleVariant,
   tone = 'dark',
   hasBackButton = false,
   top,
@@ -40,6 +43,16 @@ export function StatusHeader({
 }: StatusHeaderProps): ReactElement {
   const insets = useSafeAreaInsets();
   const { background, secondary } = TONES[tone];
+  const hasLargeText = useHasLargeText();
+  const isNarrowScreen = useIsNarrowScreen();
+  // Beside the action, the subtitle would wrap into a narrow column.
+  const isSubtitleBelowBar = Boolean(action) && (hasLargeText || isNarrowScreen);
+  const defaultTitleVariant = useTitleVariant();
+  const subtitleText = subtitle !== undefined && (
+    <Text variant="label" color={secondary}>
+      {subtitle}
+    </Text>
+  );
 
   return (
     <View
@@ -47,24 +60,28 @@ export function StatusHeader({
     >
       <FocusedStatusBar style="light" />
       {top}
-      <View style={styles.bar}>
-        {hasBackButton && <BackButton color="inverse" />}
-        <View style={styles.titles}>
-          {overline !== undefined && (
-            <Text variant="label" color={secondary}>
-              {overline}
+      <View style={styles.summary}>
+        <View style={styles.bar}>
+          {hasBackButton && <BackButton color="inverse" />}
+          <View style={styles.titles}>
+            {overline !== undefined && (
+              <Text variant="label" color={secondary}>
+                {overline}
+              </Text>
+            )}
+            <Text
+              role="heading"
+              variant={titleVariant ?? defaultTitleVariant}
+              color="inverse"
+              numberOfLines={3}
+            >
+              {title}
             </Text>
-          )}
-          <Text role="heading" variant={titleVariant} color="inverse" numberOfLines={3}>
-            {title}
-          </Text>
-          {subtitle !== undefined && (
-            <Text variant="label" color={secondary}>
-              {subtitle}
-            </Text>
-          )}
+            {!isSubtitleBelowBar && subtitleText}
+          </View>
+          {action}
         </View>
-        {action}
+        {isSubtitleBelowBar && subtitleText}
       </View>
       {children}
     </View>
@@ -80,6 +97,7 @@ const styles = StyleSheet.create({
     borderBottomStartRadius: radius.header,
     borderBottomEndRadius: radius.header,
   },
+  summary: { gap: spacing.xs },
   bar: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   titles: { flex: 1 },
 });

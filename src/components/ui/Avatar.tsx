@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { formatInitial } from '@/lib/format';
 import { tones, type Tone } from '@/theme/colors';
 import { radius, size } from '@/theme/metrics';
@@ -13,7 +14,10 @@ interface AvatarProps {
   tone?: Tone;
 }
 
-export function Avatar({ name, tone = 'brand' }: AvatarProps): ReactElement {
+/** Decorative, so with large text it leaves its width to the name beside it. */
+export function Avatar({ name, tone = 'brand' }: AvatarProps): ReactElement | null {
+  if (useHasLargeText()) return null;
+
   const { background, foreground } = tones[tone];
   return (
     <View aria-hidden style={[styles.avatar, { backgroundColor: background }]}>

@@ -4,6 +4,7 @@ import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'r
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { colors, foregroundColors, tones } from '@/theme/colors';
 import { radius, size as sizes, spacing } from '@/theme/metrics';
 
@@ -51,6 +52,8 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const { background, foreground } = VARIANTS[variant];
+  // With large text the icon would wrap the label, except on the full-width Alert button.
+  const isIconVisible = !useHasLargeText() || size === 'large';
 
   return (
     <Touchable
@@ -68,7 +71,9 @@ export function Button({
       ]}
     >
       {isLoading && <ActivityIndicator aria-hidden color={foregroundColors[foreground]} />}
-      {!isLoading && icon && <Icon name={icon} size={SIZES[size].icon} color={foreground} />}
+      {!isLoading && icon && isIconVisible && (
+        <Icon name={icon} size={SIZES[size].icon} color={foreground} />
+      )}
       <Text
         variant={SIZES[size].text}
         weight="medium"

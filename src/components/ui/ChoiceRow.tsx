@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Row, type RowProps } from '@/components/ui/Row';
 import { SelectionMark } from '@/components/ui/SelectionMark';
 
-interface ChoiceRowProps extends Omit<RowProps, 'trailing' | 'role' | 'isChecked'> {
+interface ChoiceRowProps extends Omit<RowProps, 'accessory' | 'role' | 'isChecked'> {
   role?: 'radio' | 'checkbox';
   isSelected: boolean;
   onPress: () => void;
@@ -19,7 +19,7 @@ export function ChoiceRow({
       {...rowProps}
       role={role}
       isChecked={isSelected}
-      trailing={<SelectionMark role={role} isSelected={isSelected} />}
+      accessory={<SelectionMark role={role} isSelected={isSelected} />}
     />
   );
 }

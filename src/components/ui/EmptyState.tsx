@@ -5,6 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { tones, type Tone } from '@/theme/colors';
 import { radius, size, spacing } from '@/theme/metrics';
 
@@ -28,13 +29,14 @@ export function EmptyState({
   isCompact = false,
 }: EmptyStateProps): ReactElement {
   const { background, foreground } = tones[tone];
+  // With large text the illustration would push the action out of view.
+  const hasIllustration = !useHasLargeText() && !isCompact;
 
   return (
     <View style={isCompact ? styles.compact : styles.full}>
       <View style={isCompact ? styles.compactSummary : styles.fullSummary}>
-        {isCompact ? (
-          <IconTile icon={icon} tone={tone} />
-        ) : (
+        {isCompact && <IconTile icon={icon} tone={tone} />}
+        {hasIllustration && (
           <View style={[styles.illustration, { backgroundColor: background }]}>
             <Icon name={icon} size="illustration" color={foreground} />
           </View>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { tones, type Tone } from '@/theme/colors';
 import { radius, size } from '@/theme/metrics';
 
@@ -10,7 +11,10 @@ interface IconTileProps {
   tone?: Tone;
 }
 
-export function IconTile({ icon, tone = 'brand' }: IconTileProps): ReactElement {
+/** Decorative, so with large text it leaves its width to the text beside it. */
+export function IconTile({ icon, tone = 'brand' }: IconTileProps): ReactElement | null {
+  if (useHasLargeText()) return null;
+
   const { background, foreground } = tones[tone];
   return (
     <View style={[styles.tile, { backgroundColor: background }]}>

@@ -6,7 +6,6 @@ import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
-import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { colors } from '@/theme/colors';
 import { borderWidth, size, spacing } from '@/theme/metrics';
 
@@ -16,13 +15,15 @@ export interface RowProps {
   /** Shown in a tile at the start; `leading` takes any other element. */
   icon?: IconName;
   leading?: ReactNode;
-  /** Short secondary text at the end; `trailing` takes any other element. */
+  /** Short secondary text at the end; `trailing` takes any other. Large text moves both below. */
   value?: string;
   trailing?: ReactNode;
-  /** At the end like `trailing`, but below the text on a narrow phone. */
+  /** At the end like `trailing`, but below a text that needs the row's width. */
   badge?: ReactNode;
+  /** A switch, a mark or an icon, which stays at the end at every text size. */
+  accessory?: ReactNode;
   onPress?: () => void;
-  /** Defaults to true for a pressable row without `trailing` or `badge`. */
+  /** Defaults to true for a pressable row without `trailing`, `badge` or `accessory`. */
   hasChevron?: boolean;
   /** Set to false outside a RowGroup. */
   hasDivider?: boolean;
@@ -43,8 +44,9 @@ export function Row({
   value,
   trailing,
   badge,
+  accessory,
   onPress,
-  hasChevron = Boolean(onPress) && !trailing && !badge,
+  hasChevron = Boolean(onPress) && !trailing && !badge && !accessory,
   hasDivider = true,
   isDestructive = false,
   isDisabled = false,
@@ -54,16 +56,16 @@ export function Row({
   accessibilityHint,
   testID,
 }: RowProps): ReactElement {
-  const hasLargeText = useHasLargeText();
-  const isNarrow = useIsNarrowScreen();
-  const isStacked = hasLargeText || (isNarrow && Boolean(badge));
+  const isStacked = useHasLargeText();
+  const inlineLayout = badge ? LAYOUTS.wrapping : LAYOUTS.inline;
+  const layout = isStacked ? LAYOUTS.stacked : inlineLayout;
   const rowStyle = [styles.row, hasDivider && styles.divider];
 
   const content = (
     <>
       {icon ? <IconTile icon={icon} tone={isDestructive ? 'danger' : 'brand'} /> : leading}
-      <View style={[styles.body, isStacked && styles.stackedBody]}>
-        <View style={!isStacked && styles.texts}>
+      <View style={[styles.body, layout.body]}>
+        <View style={layout.texts}>
           <Text color={isDestructive ? 'danger' : 'primary'}>{title}</Text>
           {subtitle !== undefined && (
             <Text variant="label" color="secondary">
@@ -79,6 +81,7 @@ export function Row({
         {trailing}
         {badge}
       </View>
+      {accessory}
       {hasChevron && <Icon name="chevron-forward" size="sm" color="secondary" />}
     </>
   );
@@ -115,8 +118,18 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   divider: { borderTopWidth: borderWidth.hairline, borderTopColor: colors.surface.border },
-  body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  stackedBody: { flexDirection: 'column', alignItems: 'flex-start', gap: spacing.xs },
+  body: { flex: 1, columnGap: spacing.sm, rowGap: spacing.xs },
   value: { maxWidth: '40%' },
-  texts: { flex: 1 },
 });
+
+const LAYOUTS = {
+  inline: StyleSheet.create({
+    body: { flexDirection: 'row', alignItems: 'center' },
+    texts: { flex: 1 },
+  }),
+  wrapping: StyleSheet.create({
+    body: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+    texts: { flexGrow: 1, flexShrink: 1 },
+  }),
+  stacked: StyleSheet.create({ body: { alignItems: 'flex-start' }, texts: { maxWidth: '100%' } }),
+};

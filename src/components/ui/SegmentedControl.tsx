@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { colors } from '@/theme/colors';
 import { borderWidth, radius, size, spacing } from '@/theme/metrics';
 
@@ -20,6 +21,8 @@ export function SegmentedControl<Value extends string | number | null>({
   value,
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
+  const hasLargeText = useHasLargeText();
+
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
@@ -31,7 +34,11 @@ export function SegmentedControl<Value extends string | number | null>({
             aria-label={option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={[
+              styles.segment,
+              hasLargeText ? styles.labelWidth : styles.equalWidth,
+              isSelected && styles.selected,
+            ]}
           >
             <Text
               variant="label"
@@ -51,12 +58,12 @@ export function SegmentedControl<Value extends string | number | null>({
 const styles = StyleSheet.create({
   track: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     padding: borderWidth.strong,
     borderRadius: radius.card,
     backgroundColor: colors.surface.field,
   },
   segment: {
-    flex: 1,
     minHeight: size.touchTarget,
     justifyContent: 'center',
     paddingHorizontal: spacing.sm,
@@ -64,5 +71,7 @@ const styles = StyleSheet.create({
     borderWidth: borderWidth.hairline,
     borderColor: colors.transparent,
   },
+  equalWidth: { flex: 1 },
+  labelWidth: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.xs },
   selected: { borderColor: colors.surface.border, backgroundColor: colors.surface.card },
 });

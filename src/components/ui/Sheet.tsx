@@ -4,12 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useTitleVariant } from '@/components/layout/useTitleVariant';
 import { DirectionView } from '@/components/ui/DirectionView';
 import { IconButton } from '@/components/ui/IconButton';
 import { SheetBody } from '@/components/ui/SheetBody';
 import { Text } from '@/components/ui/Text';
 import { HeaderAlertButton } from '@/features/alerts/HeaderAlertButton';
-import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { useSession } from '@/hooks/useSession';
 import { colors } from '@/theme/colors';
@@ -38,7 +39,8 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const isMotionReduced = useReducedMotion();
-  const isNarrowScreen = useIsNarrowScreen();
+  const titleVariant = useTitleVariant();
+  const hasLargeText = useHasLargeText();
   const { status } = useSession();
   const route = useRoute();
   // The sheet covers the screen's own Alert control, which must stay one tap away.
@@ -66,21 +68,19 @@ export function Sheet({
             onAccessibilityEscape={onClose}
             style={[styles.sheet, { paddingBottom: insets.bottom }]}
           >
-            <View style={styles.header}>
-              <Text
-                role="heading"
-                variant={isNarrowScreen ? 'heading' : 'title'}
-                style={styles.title}
-              >
+            <View style={[styles.header, hasLargeText && styles.wrappingHeader]}>
+              <Text role="heading" variant={titleVariant} style={styles.title}>
                 {title}
               </Text>
-              {hasAlertButton && <HeaderAlertButton />}
-              <IconButton
-                icon="close"
-                color="secondary"
-                label={t('common.close')}
-                onPress={onClose}
-              />
+              <View style={styles.controls}>
+                {hasAlertButton && <HeaderAlertButton />}
+                <IconButton
+                  icon="close"
+                  color="secondary"
+                  label={t('common.close')}
+                  onPress={onClose}
+                />
+              </View>
             </View>
             {isScrollable ? <SheetBody>{children}</SheetBody> : children}
           </View>
@@ -107,5 +107,8 @@ const styles = StyleSheet.create({
     paddingStart: spacing.gutter,
     paddingEnd: spacing.sm,
   },
-  title: { flex: 1, marginEnd: spacing.sm },
+  // A title that does not fit beside the controls goes below them.
+  wrappingHeader: { flexWrap: 'wrap-reverse', justifyContent: 'flex-end' },
+  title: { flexGrow: 1, flexShrink: 1, marginEnd: spacing.sm },
+  controls: { flexDirection: 'row', alignItems: 'center' },
 });

@@ -1,28 +1,30 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { useHasLargeText } from '@/hooks/useHasLargeText';
+import { useFooterPlacement } from '@/components/layout/useFooterPlacement';
 import { spacing } from '@/theme/metrics';
 
 interface SheetBodyProps extends PropsWithChildren {
-  /** The main actions. Pinned below the content, except with large text. */
+  /** The main actions. Pinned below the content, unless large text leaves no room. */
   footer?: ReactNode;
 }
 
 /** The scrolling content of a Sheet. */
 export function SheetBody({ footer, children }: SheetBodyProps): ReactElement {
-  const isFooterPinned = !useHasLargeText() && Boolean(footer);
+  const { isPinned, measureFooter } = useFooterPlacement();
+  const footerView = footer ? (
+    <View onLayout={measureFooter} style={[styles.section, styles.footer]}>
+      {footer}
+    </View>
+  ) : null;
 
   return (
     <>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.section, !isFooterPinned && styles.lastSection]}
-      >
-        {children}
-        {!isFooterPinned && footer}
+      <ScrollView keyboardShouldPersistTaps="handled">
+        <View style={[styles.section, !footer && styles.lastSection]}>{children}</View>
+        {!isPinned && footerView}
       </ScrollView>
-      {isFooterPinned && <View style={[styles.section, styles.footer]}>{footer}</View>}
+      {isPinned && footerView}
     </>
   );
 }

@@ -5,7 +5,7 @@ import { Row, type RowProps } from '@/components/ui/Row';
 import { colors } from '@/theme/colors';
 import { borderWidth, radius, size } from '@/theme/metrics';
 
-interface SwitchRowProps extends Omit<RowProps, 'onPress' | 'trailing' | 'role' | 'isChecked'> {
+interface SwitchRowProps extends Omit<RowProps, 'onPress' | 'accessory' | 'role' | 'isChecked'> {
   isOn: boolean;
   onChange: (isOn: boolean) => void;
 }
@@ -18,7 +18,7 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): Reac
       role="switch"
       isChecked={isOn}
       onPress={() => onChange(!isOn)}
-      trailing={
+      accessory={
         <View style={[styles.track, isOn && styles.trackOn]}>
           <View style={styles.thumb} />
         </View>

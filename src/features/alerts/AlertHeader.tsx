@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { BackButton } from '@/components/layout/BackButton';
 import { StatusHeader } from '@/components/layout/StatusHeader';
 import { Text } from '@/components/ui/Text';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { spacing } from '@/theme/metrics';
 
 /** A longer title, such as one with a full name, would be cut off in the display size. */
@@ -29,9 +30,13 @@ export function AlertHeader({
   action,
   children,
 }: AlertHeaderProps): ReactElement {
+  // With large text, the overline would wrap into a narrow column between the two controls.
+  const isOverlineBelowBar = useHasLargeText() && Boolean(action);
+
   return (
     <StatusHeader
       title={title}
+      overline={isOverlineBelowBar ? overline : undefined}
       subtitle={subtitle}
       tone={tone}
       titleVariant={title.length > MAX_DISPLAY_TITLE_LENGTH ? 'title' : 'display'}
@@ -43,7 +48,7 @@ export function AlertHeader({
             color={tone === 'dark' ? 'inverseSecondary' : 'inverse'}
             style={styles.overline}
           >
-            {overline}
+            {!isOverlineBelowBar && overline}
           </Text>
           {action}
         </View>

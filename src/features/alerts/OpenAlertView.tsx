@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmergencyCallButton } from '@/components/layout/EmergencyCallButton';
 import { Screen } from '@/components/layout/Screen';
 import { StatStrip } from '@/components/layout/StatStrip';
+import { useIsHeightLimited } from '@/components/layout/useIsHeightLimited';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { AlertHeader } from '@/features/alerts/AlertHeader';
@@ -25,6 +26,7 @@ import {
   listRecipients,
 } from '@/features/alerts/recipients';
 import { ResolveButton } from '@/features/alerts/ResolveButton';
+import { ResolveSheet } from '@/features/alerts/ResolveSheet';
 import { useHapticCue } from '@/features/alerts/useHapticCue';
 import { useAcceptedContacts } from '@/features/sharing/useAcceptedContacts';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
@@ -36,7 +38,6 @@ import { useEmergencyNumber } from '@/hooks/useEmergencyNumber';
 import { useExternalApps } from '@/hooks/useExternalApps';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useIncomingAlerts } from '@/hooks/useIncomingAlerts';
-import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { useServerNow } from '@/hooks/useServerNow';
 import { useSession } from '@/hooks/useSession';
 import type { OwnAlertView } from '@/services/alerts/alertView';
@@ -49,6 +50,7 @@ interface OpenAlertViewProps {
 export function OpenAlertView({ alert, onResolve }: OpenAlertViewProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const [isConfirming, setIsConfirming] = useState(false);
   const { openTextMessage } = useExternalApps();
   const nowMs = useServerNow();
   const connectionStatus = useConnectionStatus();
@@ -57,7 +59,7 @@ export function OpenAlertView({ alert, onResolve }: OpenAlertViewProps): ReactEl
   const cityName = useCityName(useCurrentCity()?.id);
   const { data: contacts } = useAcceptedContacts();
   const { data: incomingAlerts = [] } = useIncomingAlerts();
-  const isShortScreen = useIsShortScreen();
+  const isHeightLimited = useIsHeightLimited();
   const hasLargeText = useHasLargeText();
   const textLocation = useCurrentLocation() ?? alert.location;
 
@@ -80,8 +82,8 @@ export function OpenAlertView({ alert, onResolve }: OpenAlertViewProps): ReactEl
   const locationCard = (isSent || !alert.location) && (
     <AlertLocationCard location={alert.location} />
   );
-  // On a short screen, a map above the recipients would push them all out of view.
-  const isLocationFirst = !isShortScreen || !alert.location;
+  // With little height, a map above the recipients would push them all out of view.
+  const isLocationFirst = !isHeightLimited || !alert.location;
 
   const helpButtons = (
     <>
@@ -100,6 +102,7 @@ export function OpenAlertView({ alert, onResolve }: OpenAlertViewProps): ReactEl
       )}
     </>
   );
+  const resolveButton = <ResolveButton onPress={() => setIsConfirming(true)} />;
 
   useAnnouncement([summary.title, summary.subtitle, ...statuses].join('\n'));
   useHapticCue('success', listAcknowledgements(alert).length);
@@ -121,13 +124,15 @@ export function OpenAlertView({ alert, onResolve }: OpenAlertViewProps): ReactEl
         )
       }
       footer={
-        <>
-          {!hasLargeText && helpButtons}
-          <ResolveButton message={t('alerts.resolve.message')} onConfirm={onResolve} />
-        </>
+        !hasLargeText && (
+          <>
+            {helpButtons}
+            {resolveButton}
+          </>
+        )
       }
     >
-      {/* With large text the footer scrolls, and would put these below every recipient. */}
+      {/* With large text the buttons are too tall to pin, and help must come first. */}
       {hasLargeText && helpButtons}
       {isSignedOut && (
         <Notice
@@ -143,6 +148,13 @@ export function OpenAlertView({ alert, onResolve }: OpenAlertViewProps): ReactEl
       <RecipientList recipients={recipients} isComplete={isSent || contacts !== undefined} />
       {!isLocationFirst && locationCard}
       <IncomingAlertNotice alerts={incomingAlerts} />
+      {hasLargeText && resolveButton}
+      <ResolveSheet
+        isVisible={isConfirming}
+        message={t('alerts.resolve.message')}
+        onConfirm={onResolve}
+        onClose={() => setIsConfirming(false)}
+      />
     </Screen>
   );
 }

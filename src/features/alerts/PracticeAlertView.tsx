@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmergencyCallButton } from '@/components/layout/EmergencyCallButton';
@@ -11,6 +11,7 @@ import { OpenAlertBanner } from '@/features/alerts/OpenAlertBanner';
 import { RecipientList } from '@/features/alerts/RecipientList';
 import { listExpectedRecipients } from '@/features/alerts/recipients';
 import { ResolveButton } from '@/features/alerts/ResolveButton';
+import { ResolveSheet } from '@/features/alerts/ResolveSheet';
 import { useAcceptedContacts } from '@/features/sharing/useAcceptedContacts';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useCityName } from '@/hooks/useCityName';
@@ -21,6 +22,7 @@ import { useToast } from '@/hooks/useToast';
 export function PracticeAlertView(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const [isConfirming, setIsConfirming] = useState(false);
   const showToast = useToast();
   const location = useCurrentLocation();
   const cityName = useCityName(useCurrentCity()?.id);
@@ -45,7 +47,7 @@ export function PracticeAlertView(): ReactElement {
       footer={
         <>
           <EmergencyCallButton />
-          <ResolveButton message={t('alerts.practice.resolveMessage')} onConfirm={finishPractice} />
+          <ResolveButton onPress={() => setIsConfirming(true)} />
         </>
       }
     >
@@ -54,6 +56,12 @@ export function PracticeAlertView(): ReactElement {
       <RecipientList
         recipients={listExpectedRecipients(contacts ?? [], cityName, 'practice')}
         isComplete={contacts !== undefined}
+      />
+      <ResolveSheet
+        isVisible={isConfirming}
+        message={t('alerts.practice.resolveMessage')}
+        onConfirm={finishPractice}
+        onClose={() => setIsConfirming(false)}
       />
     </Screen>
   );

@@ -47,9 +47,7 @@ export function RecipientList({ recipients, isComplete }: RecipientListProps): R
         leading={<Avatar name={recipient.name} />}
         title={formatRecipientName(t, recipient)}
         subtitle={isAuthority ? (getCityName(recipient.id) ?? recipient.name) : undefined}
-        trailing={
-          <Badge {...BADGES[recipient.status]} label={formatRecipientStatus(t, recipient)} />
-        }
+        badge={<Badge {...BADGES[recipient.status]} label={formatRecipientStatus(t, recipient)} />}
       />
     );
   }

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 
 import { StatusHeader } from '@/components/layout/StatusHeader';
+import { useIsHeightLimited } from '@/components/layout/useIsHeightLimited';
 import { Text } from '@/components/ui/Text';
 import { LanguageButton } from '@/features/auth/LanguageButton';
-import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { colors } from '@/theme/colors';
 import { radius, size, spacing } from '@/theme/metrics';
 
@@ -13,8 +13,8 @@ import logo from '../../../assets/logo.png';
 
 export function WelcomeHeader(): ReactElement {
   const { t } = useTranslation();
-  // On a short screen the logo would push the form out of view.
-  const hasLogo = !useIsShortScreen();
+  // On a short screen or with large text, the logo would push the form out of view.
+  const hasLogo = !useIsHeightLimited();
   return (
     <StatusHeader
       title={t('common.appName')}

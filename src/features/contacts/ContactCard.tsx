@@ -61,8 +61,6 @@ export function ContactCard({ contact, nowMs, onOpenOptions }: ContactCardProps)
     return null;
   }
 
-  const badge = renderBadge();
-
   return (
     <RowGroup role="group" aria-label={name}>
       <Row
@@ -71,8 +69,8 @@ export function ContactCard({ contact, nowMs, onOpenOptions }: ContactCardProps)
         }
         title={name}
         subtitle={getSubtitle()}
-        badge={badge}
-        trailing={!badge && <Icon name="ellipsis-horizontal" color="secondary" />}
+        badge={renderBadge()}
+        accessory={<Icon name="ellipsis-horizontal" color="secondary" />}
         accessibilityHint={t('contacts.options', { name })}
         onPress={onOpenOptions}
       />

@@ -75,6 +75,8 @@ export function HomeMap({ network, position, homeStops }: HomeMapProps): ReactEl
       recenterLabel={t('buses.map.recenter')}
       minSpanM={MIN_MAP_SPAN_M}
       isUnderStatusHeader
+      // Without the stops, the panel reports the connection and needs the chip's room.
+      hasConnectionChip={network !== undefined}
       accessibilityLabel={t('home.mapLabel')}
       fitCoordinates={fitTargets.map(({ lat, lng }) => ({ lat, lng }))}
       markers={markers}

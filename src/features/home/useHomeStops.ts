@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
 
+import { useIsHeightLimited } from '@/components/layout/useIsHeightLimited';
 import type { StopForecast } from '@/features/buses/arrivals';
 import { listNearbyStops } from '@/features/buses/nearbyStops';
 import { useForecastReader } from '@/features/buses/useForecastReader';
 import { useArrivals } from '@/hooks/useArrivals';
 import type { CityNetwork } from '@/hooks/useCityNetwork';
-import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { useSchedulePrefetch } from '@/hooks/useSchedules';
 import { useServerNow } from '@/hooks/useServerNow';
 import type { Coordinates } from '@/lib/geo';
@@ -30,7 +30,7 @@ export function useHomeStops(
 ): HomeStops {
   const cityId = network?.city.id ?? '';
   const nowMs = useServerNow(TICK_INTERVAL_MS);
-  const rowCount = useIsShortScreen() ? 1 : 2;
+  const rowCount = useIsHeightLimited() ? 1 : 2;
   const nearbyStops = useMemo(
     () => (network && position ? listNearbyStops(network.stops, position) : []),
     [network, position],

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
+import { SheetBody } from '@/components/ui/SheetBody';
 import { Text } from '@/components/ui/Text';
 import type { BackgroundDisclosure } from '@/features/sharing/useBackgroundDisclosure';
 
@@ -13,13 +14,8 @@ export function BackgroundDisclosureContent({
   disclosure: BackgroundDisclosure;
 }): ReactElement {
   const { t } = useTranslation();
-  return (
+  const footer = (
     <>
-      <Text color="secondary">{t('sharing.disclosure.message')}</Text>
-      <RowGroup>
-        <Row icon="time-outline" title={t('sharing.disclosure.limit')} />
-        <Row icon="phone-portrait-outline" title={t('sharing.disclosure.prompt')} />
-      </RowGroup>
       <Button label={t('sharing.disclosure.continue')} onPress={disclosure.accept} />
       <Button
         label={t('sharing.disclosure.decline')}
@@ -27,5 +23,15 @@ export function BackgroundDisclosureContent({
         onPress={disclosure.decline}
       />
     </>
+  );
+
+  return (
+    <SheetBody footer={footer}>
+      <Text color="secondary">{t('sharing.disclosure.message')}</Text>
+      <RowGroup>
+        <Row icon="time-outline" title={t('sharing.disclosure.limit')} />
+        <Row icon="phone-portrait-outline" title={t('sharing.disclosure.prompt')} />
+      </RowGroup>
+    </SheetBody>
   );
 }

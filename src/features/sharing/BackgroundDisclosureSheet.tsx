@@ -15,6 +15,7 @@ export function BackgroundDisclosureSheet({
     <Sheet
       isVisible={disclosure.isVisible}
       title={t('sharing.disclosure.title')}
+      isScrollable={false}
       onClose={disclosure.decline}
     >
       <BackgroundDisclosureContent disclosure={disclosure} />

@@ -33,7 +33,7 @@ export function ContactPointMap({
   return (
     <RecenterableMap
       isUnderStatusHeader={isAlert}
-      // On a small phone, the map of Incoming Alert is so short that the chip would cover the marker.
+      // Incoming Alert shows the chip in its panel, which scrolls.
       hasConnectionChip={!isAlert}
       recenterLabel={t('sharing.map.recenter')}
       accessibilityLabel={t('sharing.map.label', { name })}

@@ -29,7 +29,12 @@ export function ShareSheet({ isOpen, onClose }: ShareSheetProps): ReactElement |
 
   if (disclosure.isVisible) {
     return (
-      <Sheet isVisible title={t('sharing.disclosure.title')} onClose={disclosure.decline}>
+      <Sheet
+        isVisible
+        title={t('sharing.disclosure.title')}
+        isScrollable={false}
+        onClose={disclosure.decline}
+      >
         <BackgroundDisclosureContent disclosure={disclosure} />
       </Sheet>
     );
