@@ -7,6 +7,7 @@ import { MapArea } from '@/components/layout/MapArea';
 import { MapPanel } from '@/components/layout/MapPanel';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { useIsHeightLimited } from '@/components/layout/useIsHeightLimited';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
@@ -29,6 +30,8 @@ export function SafetyRatingsScreen(): ReactElement {
   const map = useAreaMap(position);
   const queuedCount = useQueuedWrites('submitRating').length;
   const [isListOpen, setIsListOpen] = useState(false);
+  // On a short map the legend would cover the areas, so it takes the subtitle's room.
+  const isLegendFloating = !useIsHeightLimited();
   const listOrigin = position ?? (map.viewport && getCenter(map.viewport));
 
   function openRateLocation(): void {
@@ -45,12 +48,18 @@ export function SafetyRatingsScreen(): ReactElement {
   return (
     <Screen
       isScrollable={false}
-      header={<ScreenHeader title={t('ratings.title')} subtitle={t('ratings.subtitle')} />}
+      header={
+        <ScreenHeader
+          title={t('ratings.title')}
+          subtitle={isLegendFloating ? t('ratings.subtitle') : undefined}
+        />
+      }
     >
+      {!isLegendFloating && <RatingLegend isFloating={false} />}
       <MapArea
         top={
           <>
-            <RatingLegend />
+            {isLegendFloating && <RatingLegend isFloating />}
             {map.query.data && queuedCount === 0 && <ConnectionChip />}
           </>
         }

@@ -6,8 +6,10 @@ import type { Coordinates } from '@/lib/geo';
 import type { AreaSummary } from '@/services/api/ratings';
 import type { MapMarker, MapPolygon, MapViewProps } from '@/services/device/map/types';
 import { applyOpacity, colors, foregroundColors } from '@/theme/colors';
+import { radius } from '@/theme/metrics';
 
-import { findAreaAt, getCenter, getCorners } from './bounds';
+import { findAreaAt, getCorners } from './bounds';
+import { getLabelPosition } from './labelPosition';
 import { formatAverage, getRatingColors } from './ratingScale';
 
 const FILL_OPACITY = 0.92;
@@ -30,11 +32,14 @@ function createPolygon({ id, bounds, average }: AreaSummary, isSelected: boolean
   };
 }
 
-function createLabel({ id, bounds, average }: AreaSummary): MapMarker {
+function createLabel(
+  { id, bounds, average }: AreaSummary,
+  riderPosition: Coordinates | null,
+): MapMarker {
   return {
     id,
     kind: 'label',
-    coordinates: getCenter(bounds),
+    coordinates: getLabelPosition(bounds, riderPosition),
     text: formatAverage(average),
     textColor: foregroundColors[getRatingColors(average).text],
   };
@@ -65,8 +70,9 @@ export function AreaMap({
       {...cameraProps}
       accessibilityLabel={t('ratings.map.label')}
       minSpanM={0}
+      padding={{ bottom: radius.sheet }}
       polygons={areas.map((area) => createPolygon(area, area.id === selectedAreaId))}
-      markers={[...areas.map(createLabel), ...riderMarkers]}
+      markers={[...areas.map((area) => createLabel(area, position)), ...riderMarkers]}
       onPress={handlePress}
     />
   );

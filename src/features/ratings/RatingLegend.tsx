@@ -8,10 +8,16 @@ import { radius, shadow, spacing } from '@/theme/metrics';
 
 import { SCORES } from './ratingScale';
 
-export function RatingLegend(): ReactElement {
+/** A card over the map, or with `isFloating` false a strip above it. */
+export function RatingLegend({ isFloating }: { isFloating: boolean }): ReactElement {
   const { t } = useTranslation();
   return (
-    <View accessible role="img" aria-label={t('ratings.legend.label')} style={styles.legend}>
+    <View
+      accessible
+      role="img"
+      aria-label={t('ratings.legend.label')}
+      style={[styles.legend, isFloating ? styles.card : styles.strip]}
+    >
       <Text variant="caption">{t('ratings.legend.unsafe')}</Text>
       <View style={styles.swatches}>
         {SCORES.map((score) => (
@@ -28,6 +34,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
+  },
+  strip: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
+  card: {
     maxWidth: '100%',
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
