@@ -39,7 +39,7 @@ export const common = {
     days_other: '{{count}} days ago',
   },
   distance: { meters: '{{value}} m', kilometers: '{{value}} km' },
-  date: '{{day}} {{month}}',
+  date: '{{day}}\u00A0{{month}}',
   months: ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'],
   list: { separator: ', ', pair: '{{first}}, {{second}}', lastPair: '{{first}} and {{second}}' },
   inDanger: 'In danger now? Call {{number}}',

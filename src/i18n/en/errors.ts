@@ -10,7 +10,7 @@ export const errors = {
   not_found: "This isn't available any more.",
   rate_limited: 'Too many tries for now.',
   service_unavailable: 'Gulrah is busy. Try again in a moment.',
-  phone_invalid: 'Enter a mobile number, like 0300 1234567.',
+  phone_invalid: 'Enter a mobile number, like 0300\u00A01234567.',
   phone_country_unsupported: "Gulrah doesn't work with numbers from that country.",
   code_invalid: 'That code is wrong or has expired. Check it, or get a new one.',
   code_resend_too_soon: 'We have just sent you a code.',

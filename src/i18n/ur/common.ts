@@ -42,7 +42,7 @@ export const common: Translation<typeof english> = {
     days_other: '{{count}} دن پہلے',
   },
   distance: { meters: '{{value}} میٹر', kilometers: '{{value}} کلومیٹر' },
-  date: '{{day}} {{month}}',
+  date: '{{day}}\u00A0{{month}}',
   months: [
     'جنوری',
     'فروری',

@@ -30,7 +30,7 @@ describe('formatTime', () => {
 });
 
 it('formatDate takes the date at the offset', () => {
-  expect(formatDate(t, '2026-12-31T20:00:00Z', KARACHI_OFFSET_S)).toBe('1 Jan');
+  expect(formatDate(t, '2026-12-31T20:00:00Z', KARACHI_OFFSET_S)).toBe('1\u00A0Jan');
 });
 
 it.each([
