@@ -168,7 +168,7 @@ describe('without a usable location', () => {
 
   it.each([
     [null, 'Finding where you are'],
-    [{ ...NURSERY_POSITION, accuracyM: 101 }, 'Your location is too rough'],
+    [{ ...NURSERY_POSITION, accuracyM: 101 }, 'Your location is not precise enough'],
   ])('is disabled and explains the position %j', async (position, explanation) => {
     await renderRateLocation(({ device }) => device.location.setPosition(position));
 

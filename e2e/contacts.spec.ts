@@ -1,13 +1,10 @@
 import type { Page } from '@playwright/test';
 
+import { openContacts } from './support/contacts';
 import { restartApp, updateDevice } from './support/device';
 import { createPhoneNumber } from './support/Rider';
 import { signUp } from './support/signUp';
 import { expect, test } from './support/test';
-
-function openContacts(page: Page): Promise<void> {
-  return page.getByRole('tab', { name: 'Contacts' }).click();
-}
 
 async function addContact(page: Page, phone: string): Promise<void> {
   await page.getByRole('button', { name: 'Add by phone number' }).click();
@@ -71,4 +68,24 @@ test('an offline request survives a restart and is sent on reconnect', async ({
   await expect
     .poll(() => amna.request('GET', '/contacts'))
     .toMatchObject([{ displayName: 'Sana', status: 'pending' }]);
+});
+
+test('withdrawing a queued request deletes the copy that reached the server', async ({
+  createRider,
+  openApp,
+}) => {
+  const sana = await createRider();
+  const phone = createPhoneNumber();
+  const page = await openApp(sana);
+  await openContacts(page);
+  await expect(page.getByText('Add someone you trust')).toBeVisible();
+  await updateDevice(page, { isAirplaneMode: true });
+  await addContact(page, phone.replace('+92', '0'));
+  await sana.request('POST', '/contacts', { phone });
+
+  await page.getByRole('button', { name: 'Not sent yet' }).click();
+  await page.getByRole('button', { name: 'Withdraw request' }).click();
+  await updateDevice(page, { isAirplaneMode: false });
+
+  await expect.poll(() => sana.request('GET', '/contacts')).toEqual([]);
 });

@@ -8,31 +8,18 @@ import {
 } from '../../dev/fakes/api/factories';
 import { createAlert, getButton, getHeading, raiseAlert, resolveAlert } from '../support/alerts';
 import { captureScreen } from '../support/capture';
-import { tapNotification, updateDevice } from '../support/device';
-import { failRequests, stallRequests } from '../support/requests';
+import { suppressTimeouts, tapNotification, updateDevice } from '../support/device';
+import { failRequests, replaceResponse, stallRequests } from '../support/requests';
 import { expect, test } from '../support/test';
 
 const COUNTDOWN_DURATION_MS = 5_000;
 const LONG_NAME = 'Syeda Mehr-un-Nisa Fatima Zahra Siddiqui';
 
-/** Replaces a response's body, for states that the dev server's fakes never produce. */
-async function replaceResponse(page: Page, url: string, json: unknown): Promise<void> {
-  await page.route(url, async (route) =>
-    route.fulfill({ response: await route.fetch(), status: 200, json }),
-  );
-}
-
-/** Runs `start` and holds its countdown at 3. A paused clock would also stop the axe check. */
+/** Runs `start` and holds its countdown at 3. */
 async function holdCountdown(page: Page, start: () => Promise<void>): Promise<void> {
   const startMs = Date.now();
   await page.clock.setFixedTime(startMs);
-  await page.evaluate((durationMs) => {
-    const { setTimeout } = window;
-    Object.assign(window, {
-      setTimeout: (callback, delayMs, ...args) =>
-        delayMs === durationMs ? 0 : setTimeout(callback, delayMs, ...args),
-    });
-  }, COUNTDOWN_DURATION_MS);
+  await suppressTimeouts(page, COUNTDOWN_DURATION_MS);
   await start();
   await expect(page.getByRole('timer')).toBeVisible();
   await page.clock.setFixedTime(startMs + 2_000);
@@ -50,8 +37,8 @@ test('own alert, from the countdown to its end', async ({ createRider, openApp }
   await holdCountdown(page, () => getButton(page, 'Alert').click());
   await captureScreen(page, 'alerts/confirm');
 
-  await page.clock.setSystemTime(Date.now());
   await getButton(page, 'Send now').click();
+  await page.clock.setSystemTime(Date.now());
   await expect(page.getByText('Sent by text')).toHaveCount(2);
   await captureScreen(page, 'alerts/sent');
 
@@ -98,12 +85,17 @@ test('own alert after a 401', async ({ createRider, openApp }) => {
   const sana = await createRider();
   await sana.linkTo(await createRider({ name: 'Amna' }));
   const page = await openApp(sana);
+  await expect(page.getByText('1 contact gets your alerts')).toBeVisible();
   await updateDevice(page, { isAirplaneMode: true });
   await raiseAlert(page);
   await sana.request('DELETE', '/auth/sessions/current');
   await updateDevice(page, { isAirplaneMode: false });
   await expect(getButton(page, 'Sign in again to send your alert')).toBeVisible();
   await captureScreen(page, 'alerts/signed-out');
+
+  await getButton(page, 'Sign in again to send your alert').click();
+  await expect(page.getByLabel('Mobile number')).toBeVisible();
+  await captureScreen(page, 'auth/welcome-alert-waiting');
 });
 
 test('own alert that nobody has answered', async ({ createRider, openApp }) => {

@@ -1,17 +1,15 @@
-import type { Page } from '@playwright/test';
+import { LANGUAGES } from '@/i18n/language';
 
-import { captureScreen } from '../support/capture';
-import { updateDevice } from '../support/device';
+import { captureScreen, captureWebPage } from '../support/capture';
+import { openContacts } from '../support/contacts';
+import { setLanguage, suppressTimeouts, updateDevice } from '../support/device';
 import { failRequests, refuseRequests, stallRequests } from '../support/requests';
 import { createPhoneNumber } from '../support/Rider';
 import { expect, test } from '../support/test';
 
 const LONG_NAME = 'Syeda Mahnoor Fatima Zehra Rizvi Hashmi';
 const CONTACTS_URL = '**/v1/contacts';
-
-function openContacts(page: Page): Promise<void> {
-  return page.getByRole('tab', { name: 'Contacts' }).click();
-}
+const TOAST_DURATION_MS = 4_000;
 
 test('every status, and the sheets', async ({ createRider, openApp }) => {
   const sana = await createRider();
@@ -66,7 +64,26 @@ test('empty, adding, and waiting offline', async ({ createRider, openApp }) => {
   await page.getByRole('button', { name: 'Send request' }).click();
   await expect(page.getByText('Not sent yet')).toBeVisible();
   await captureScreen(page, 'contacts/waiting');
+
+  await page.getByRole('button', { name: 'Not sent yet' }).click();
+  await captureScreen(page, 'contacts/withdraw-confirmation');
 });
+
+for (const language of LANGUAGES) {
+  test(`the toast of a sent request in ${language}`, async ({ createRider, openApp }) => {
+    const page = await openApp(await createRider());
+    await openContacts(page);
+    await page.getByRole('button', { name: 'Add by phone number' }).click();
+    await page.getByLabel('Her mobile number').fill(createPhoneNumber());
+    await setLanguage(page, language);
+    await suppressTimeouts(page, TOAST_DURATION_MS);
+
+    await page.getByRole('textbox').press('Enter');
+
+    await expect(page.getByRole('status')).toBeVisible();
+    await captureWebPage(page, `contacts/toast.${language}`);
+  });
+}
 
 test('loading', async ({ createRider, openApp }) => {
   const page = await openApp(await createRider(), {

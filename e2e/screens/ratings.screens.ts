@@ -6,6 +6,7 @@ import { expect, test } from '../support/test';
 
 const SEARCH_URL = '**/v1/areas/search';
 const UNRATED_POSITION = { lat: 25.1, lng: 67.5, accuracyM: 10 };
+const STALE_FIX_AGE_MS = 120_000;
 
 test('the map, the list and offline', async ({ createRider, openApp }) => {
   const page = await openApp(await createRider());
@@ -45,6 +46,7 @@ test('loading, failed and empty', async ({ createRider, openApp }) => {
   const page = await openApp(await createRider(), { position: UNRATED_POSITION });
   await stallRequests(page, SEARCH_URL);
   await openRatings(page);
+  await expect(page.getByRole('progressbar')).toBeVisible();
   await captureScreen(page, 'ratings/loading');
 
   await page.unrouteAll();
@@ -54,7 +56,8 @@ test('loading, failed and empty', async ({ createRider, openApp }) => {
   await captureScreen(page, 'ratings/error');
 
   await page.unrouteAll();
-  await expect(page.getByText('No ratings here yet')).toBeVisible({ timeout: 20_000 });
+  await updateDevice(page, { position: { ...UNRATED_POSITION, lng: 67.7 } });
+  await expect(page.getByText('No ratings here yet')).toBeVisible();
   await captureScreen(page, 'ratings/empty');
 });
 
@@ -67,7 +70,7 @@ test('the form', async ({ createRider, openApp }) => {
   await captureScreen(page, 'ratings/rate-locating');
 
   await updateDevice(page, { position: { ...position, accuracyM: 400 } });
-  await expect(page.getByText('Your location is too rough')).toBeVisible();
+  await expect(page.getByText('Your location is not precise enough')).toBeVisible();
   await captureScreen(page, 'ratings/rate-coarse');
 
   await updateDevice(page, { position });
@@ -78,6 +81,19 @@ test('the form', async ({ createRider, openApp }) => {
   await page.getByRole('checkbox', { name: 'Security present' }).click();
   await page.getByRole('checkbox', { name: 'Well lit' }).click();
   await captureScreen(page, 'ratings/rate');
+});
+
+test('the form with a stale fix', async ({ createRider, openApp }) => {
+  const page = await openApp(await createRider());
+  await openRatings(page);
+  await openRateLocation(page);
+  await expect(page.getByRole('button', { name: 'Send rating' })).toBeEnabled();
+
+  await updateDevice(page, { position: null });
+  await page.clock.setSystemTime(Date.now() + STALE_FIX_AGE_MS);
+
+  await expect(page.getByRole('heading', { name: 'Updating your location' })).toBeVisible();
+  await captureScreen(page, 'ratings/rate-stale');
 });
 
 test('too few ratings, and replacing one past the daily limit', async ({

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, type Locator, type Page } from '@playwright/test';
 
 import { NURSERY_POSITION } from '../../dev/fakes/location';
+import { openContacts } from './contacts';
 import type { DevServer, InboxMessage } from './DevServer';
 import type { Rider } from './Rider';
 
@@ -42,6 +43,6 @@ export function waitForAuthorityRecord(server: DevServer, rider: Rider): Promise
 }
 
 export async function openContactMap(page: Page): Promise<void> {
-  await page.getByRole('tab', { name: 'Contacts' }).click();
+  await openContacts(page);
   await getButton(page, /^See her location/).click();
 }

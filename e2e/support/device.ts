@@ -23,6 +23,17 @@ export function setLanguage(page: Page, language: Language): Promise<void> {
   return page.evaluate((value) => window.preview.setLanguage(value), language);
 }
 
+/** Keeps each later `setTimeout` of exactly `delayMs` from firing. A paused clock would stop axe. */
+export function suppressTimeouts(page: Page, delayMs: number): Promise<void> {
+  return page.evaluate((suppressedDelayMs) => {
+    const { setTimeout } = window;
+    Object.assign(window, {
+      setTimeout: (callback, timeoutMs, ...args) =>
+        timeoutMs === suppressedDelayMs ? 0 : setTimeout(callback, timeoutMs, ...args),
+    });
+  }, delayMs);
+}
+
 export function tapNotification(page: Page, data: object): Promise<void> {
   return page.evaluate((value) => window.preview.device.notifications.tapNotification(value), data);
 }

@@ -6,6 +6,17 @@ export async function stallRequests(page: Page, url: string | RegExp): Promise<v
   await page.route(url, () => {});
 }
 
+/** Replaces a response's body, for states that the dev server's fakes never produce. */
+export async function replaceResponse(
+  page: Page,
+  url: string | RegExp,
+  json: unknown,
+): Promise<void> {
+  await page.route(url, async (route) =>
+    route.fulfill({ response: await route.fetch(), status: 200, json }),
+  );
+}
+
 /** Answers matching requests as a proxy does when the server is down, for the unreachable state. */
 export async function failRequests(page: Page, url: string | RegExp): Promise<void> {
   await page.route(url, (route) => route.fulfill({ status: 503 }));

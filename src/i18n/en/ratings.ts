@@ -84,7 +84,7 @@ export const ratings = {
       message: 'You can send your rating as soon as your phone finds you.',
     },
     coarse: {
-      title: 'Your location is too rough',
+      title: 'Your location is not precise enough',
       message:
         'Rating needs your location to within {{meters}} meters. It helps to be outside or by a window.',
     },
