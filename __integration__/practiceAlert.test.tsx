@@ -14,15 +14,35 @@ async function renderPractice() {
   return app;
 }
 
-it('shows both screens, marked as practice, and sends nothing', async () => {
-  const app = await renderPractice();
+it('marks the countdown as practice', async () => {
+  await renderPractice();
+
   expect(getHeading('This is only practice')).toBeOnTheScreen();
+});
+
+it('says that nothing was sent when the countdown ends', async () => {
+  await renderPractice();
 
   await advanceTime(5 * SECOND_MS);
+
   expect(getHeading('Nothing was sent')).toBeOnTheScreen();
+});
+
+it('returns to the readiness checks when she confirms that she is safe', async () => {
+  await renderPractice();
+  await advanceTime(5 * SECOND_MS);
 
   await confirmSafety();
+
   expect(screen.getByRole('button', { name: 'Try a practice alert' })).toBeOnTheScreen();
+});
+
+it('sends no alert request from start to end', async () => {
+  const app = await renderPractice();
+
+  await advanceTime(5 * SECOND_MS);
+  await confirmSafety();
+
   expect(listAlertRequests(app)).toEqual([]);
   expect(app.api.data.alerts).toEqual([]);
 });
