@@ -1,3 +1,5 @@
+import { getCityName } from '@/lib/cityName';
+
 import { useCities } from './useCities';
 import { useLanguage } from './useLanguage';
 
@@ -9,7 +11,7 @@ export function useCityNameReader(): CityNameReader {
   const { language } = useLanguage();
   return (cityId) => {
     const city = cities?.find(({ id }) => id === cityId);
-    return city?.nameTranslations?.[language] ?? city?.name;
+    return city && getCityName(city, language);
   };
 }
 

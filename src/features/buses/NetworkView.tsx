@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryView } from '@/components/ui/QueryView';
 import { SkeletonRows } from '@/components/ui/SkeletonRows';
-import { useCityName } from '@/hooks/useCityName';
 import type { CityNetwork, CityNetworkQuery } from '@/hooks/useCityNetwork';
+import { useLanguage } from '@/hooks/useLanguage';
+import { getCityName } from '@/lib/cityName';
 
 interface NetworkViewProps {
   query: CityNetworkQuery;
@@ -16,7 +17,7 @@ interface NetworkViewProps {
 /** The states of the stop list, including a city whose timetable has not been imported. */
 export function NetworkView({ query, children, isCompact }: NetworkViewProps): ReactElement {
   const { t } = useTranslation();
-  const cityName = useCityName(query.data?.city.id);
+  const { language } = useLanguage();
   const skeleton = <SkeletonRows rowCount={isCompact ? 1 : 5} />;
   return (
     <QueryView query={query} skeleton={skeleton} isCompact={isCompact}>
@@ -26,7 +27,7 @@ export function NetworkView({ query, children, isCompact }: NetworkViewProps): R
         ) : (
           <EmptyState
             icon="bus-outline"
-            title={t('buses.noTimetable.title', { city: cityName })}
+            title={t('buses.noTimetable.title', { city: getCityName(network.city, language) })}
             message={t('buses.noTimetable.message')}
             isCompact={isCompact}
           />
