@@ -5,6 +5,7 @@ import { setConnected } from './support/actions';
 import { inMinutes, openNurseryStop, pressMarker } from './support/buses';
 import { pressButton, pressControl } from './support/interactions';
 import { advanceTime, MINUTE_MS, runAndSettle } from './support/time';
+import { setFontScale } from './support/window';
 
 const CHECK_INS_PATH = '/v1/check-ins';
 const listStartBodies = (api) => api.listRequests('post', CHECK_INS_PATH).map(({ body }) => body);
@@ -100,6 +101,17 @@ test('offline, it says that the trip is not watched and starts nothing later', a
 
   expect(screen.getByText("Your trip isn't being watched yet")).toBeOnTheScreen();
   expect(app.api.data.checkIns.own).toBeNull();
+});
+
+test.each([1, 2])('at font scale %i a failed start shows its cause', async (fontScale) => {
+  setFontScale(fontScale);
+  const { api } = await fillForm();
+  api.setFault('post', CHECK_INS_PATH, 'unreachable');
+
+  await pressButton('Start watching');
+
+  expect(screen.getByText("Your trip isn't being watched yet")).toBeOnTheScreen();
+  expect(screen.getByText(/Gulrah isn't answering/)).toBeOnTheScreen();
 });
 
 test('a retry repeats the id of the first attempt', async () => {

@@ -66,6 +66,9 @@ test('a late trip', async ({ server, createRider, openApp }) => {
   await passDeadline(server, sana);
   const sanaPage = await openApp(sana, { position: null });
   await captureOnceShown(sanaPage, "I'm fine, add 15 min", 'trips/prompt');
+  await updateDevice(sanaPage, { isAirplaneMode: true });
+  await captureOnceShown(sanaPage, /once you're connected/, 'trips/prompt-offline');
+  await updateDevice(sanaPage, { isAirplaneMode: false });
   await passAnswerTimeout(server);
   await captureOnceShown(sanaPage, /were told/, 'trips/prompt-overdue');
   await pressButton(sanaPage, 'Back');

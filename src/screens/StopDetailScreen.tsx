@@ -19,6 +19,7 @@ import { useStopForecast } from '@/features/buses/useStopForecast';
 import { AreaRatingBadge } from '@/features/ratings/AreaRatingBadge';
 import { WatchTripButton } from '@/features/trips/WatchTripButton';
 import type { CityNetwork } from '@/hooks/useCityNetwork';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useServerNow } from '@/hooks/useServerNow';
 import { useTripDetail } from '@/hooks/useTripDetail';
 import type { ScreenProps } from '@/navigation/routes';
@@ -41,6 +42,7 @@ function StopDetail({ network, stop }: { network: CityNetwork; stop: Stop }): Re
   const navigation = useNavigation();
   const { getName, formatDirection, formatEta } = useBusText();
   const { city } = network;
+  const hasLargeText = useHasLargeText();
   const nowMs = useServerNow();
   const forecastQuery = useStopForecast(network, stop, nowMs);
   useRecordRecentStop(city.id, stop.id);
@@ -50,21 +52,25 @@ function StopDetail({ network, stop }: { network: CityNetwork; stop: Stop }): Re
   const { data: trip } = useTripDetail(city.id, nearestBus?.run);
 
   const direction = formatDirection(stop, network) ?? undefined;
+  const scheduleButton = (
+    <Button
+      variant="secondary"
+      icon="calendar-outline"
+      label={t('buses.stop.schedule')}
+      onPress={() =>
+        navigation.navigate('Schedule', {
+          cityId: city.id,
+          stopId: stop.id,
+          routeId: buses[0]?.routeId,
+          destination: buses[0]?.destination,
+        })
+      }
+    />
+  );
+  // With large text the buttons stack, and two pinned ones would leave room for one arrival.
   const footer = (
     <ButtonRow>
-      <Button
-        variant="secondary"
-        icon="calendar-outline"
-        label={t('buses.stop.schedule')}
-        onPress={() =>
-          navigation.navigate('Schedule', {
-            cityId: city.id,
-            stopId: stop.id,
-            routeId: buses[0]?.routeId,
-            destination: buses[0]?.destination,
-          })
-        }
-      />
+      {!hasLargeText && scheduleButton}
       <WatchTripButton cityId={city.id} stopId={stop.id} hasBuses={buses.length > 0} />
     </ButtonRow>
   );
@@ -94,6 +100,7 @@ function StopDetail({ network, stop }: { network: CityNetwork; stop: Stop }): Re
             />
           )}
         </QueryView>
+        {hasLargeText && scheduleButton}
       </MapPanel>
     </Screen>
   );

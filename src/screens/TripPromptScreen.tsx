@@ -15,6 +15,8 @@ import { usePromptMessage } from '@/features/trips/usePromptMessage';
 import { useTripText } from '@/features/trips/useTripText';
 import { WaitingAnswerNotice } from '@/features/trips/WaitingAnswerNotice';
 import { useGoBackWhen } from '@/hooks/useGoBackWhen';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { useOwnCheckIn, type OwnCheckInState } from '@/hooks/useOwnCheckIn';
 
 /** Asks whether she is all right. It closes once the server has her answer, not before. */
@@ -30,15 +32,23 @@ function TripPrompt({ state }: { state: OwnCheckInState }): ReactElement {
   const { checkIn, phase, waitingAnswer, isConnected } = trip;
   const { destination, formatCityTime } = useTripText(checkIn);
   const message = usePromptMessage(trip);
+  const hasLargeText = useHasLargeText();
+  const isShortScreen = useIsShortScreen();
   useGoBackWhen(phase === 'active');
 
   const canAnswer = isAnswerNeeded(state, phase);
-  const footer = (
+  const notices = (
     <>
       <WaitingAnswerNotice trip={trip} />
       {canAnswer && !isConnected && (
         <Notice icon="cloud-offline-outline" message={t('trips.prompt.offline')} />
       )}
+    </>
+  );
+  // With large text a notice would make the footer too tall to pin, and hide both answers.
+  const footer = (
+    <>
+      {!hasLargeText && notices}
       <Button
         label={t('trips.arrived')}
         icon="checkmark"
@@ -63,14 +73,18 @@ function TripPrompt({ state }: { state: OwnCheckInState }): ReactElement {
         tone={phase === 'prompted' ? 'brand' : 'warning'}
         title={t('trips.prompt.title')}
         message={message}
+        isCompact={hasLargeText}
       />
-      <RowGroup>
-        <Row
-          leading={<RouteBadge name={checkIn.routeShortName} />}
-          title={t('trips.header.title', { destination })}
-          subtitle={t('trips.expectedAt', { time: formatCityTime(checkIn.expectedArrivalAt) })}
-        />
-      </RowGroup>
+      {hasLargeText && notices}
+      {!isShortScreen && (
+        <RowGroup>
+          <Row
+            leading={<RouteBadge name={checkIn.routeShortName} />}
+            title={t('trips.header.title', { destination })}
+            subtitle={t('trips.expectedAt', { time: formatCityTime(checkIn.expectedArrivalAt) })}
+          />
+        </RowGroup>
+      )}
     </Screen>
   );
 }

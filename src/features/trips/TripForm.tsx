@@ -13,6 +13,7 @@ import { ContactChoices } from '@/features/sharing/ContactChoices';
 import type { AcceptedContact } from '@/features/sharing/useAcceptedContacts';
 import { useBackgroundDisclosure } from '@/features/sharing/useBackgroundDisclosure';
 import { useConnectionStatus } from '@/hooks/useConnectionStatus';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { formatError } from '@/lib/formatError';
 import type { City } from '@/services/api/types';
 
@@ -35,15 +36,21 @@ export function TripForm({ header, busChoices, city, bus, contacts }: TripFormPr
   const disclosure = useBackgroundDisclosure();
   const isStarted = useLeaveOnceStarted(disclosure);
   const isConnected = useConnectionStatus() === 'online';
+  const hasLargeText = useHasLargeText();
+  const errorText = !isStarted && form.error ? formatError(t, form.error) : null;
 
   function renderProblem(): ReactNode {
     if (isStarted) return null;
     if (form.missingField) {
       return <Notice tone="danger" message={t(`trips.start.missing.${form.missingField}`)} />;
     }
-    if (form.error) {
-      const message = formatError(t, form.error);
-      return <Notice tone="danger" title={t('trips.start.failed')} message={message} />;
+    if (errorText) {
+      // With large text the cause ends the form: a taller footer would scroll out of view.
+      return hasLargeText ? (
+        <Notice tone="danger" message={t('trips.start.failed')} />
+      ) : (
+        <Notice tone="danger" title={t('trips.start.failed')} message={errorText} />
+      );
     }
     return (
       !isConnected && <Notice icon="cloud-offline-outline" message={t('trips.start.offline')} />
@@ -87,6 +94,7 @@ export function TripForm({ header, busChoices, city, bus, contacts }: TripFormPr
       <Text variant="label" color="secondary">
         {t('trips.start.explanation')}
       </Text>
+      {hasLargeText && errorText && <Notice tone="danger" message={errorText} />}
       <BackgroundDisclosureSheet disclosure={disclosure} />
     </Screen>
   );
