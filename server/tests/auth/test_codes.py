@@ -1,12 +1,6 @@
 import asyncio
 
-from tests.support.auth import (
-    PHONE,
-    get_wrong_code,
-    post_code,
-    post_code_request,
-    request_code,
-)
+from tests.support.auth import PHONE, get_wrong_code, post_code, post_code_request, request_code
 
 
 async def post_wrong_codes(env, code, count):

@@ -5,9 +5,7 @@ from gulrah.alerts.models import Alert, AlertDelivery
 from gulrah.alerts.schemas import DeliveryState
 from gulrah.errors import NotFoundError
 from gulrah.notifications.models import Channel, Notification
-from gulrah.notifications.service import (
-    cancel_notifications,
-)
+from gulrah.notifications.service import cancel_notifications
 from gulrah.unit_of_work import UnitOfWork
 from gulrah.users.service import lock_users
 

@@ -7,12 +7,7 @@ from sqlalchemy import delete
 
 from gulrah.alerts.deliveries import notify_new_contact
 from gulrah.contacts.models import ContactBlock, ContactLink
-from gulrah.contacts.queries import (
-    VisibleLink,
-    has_blocked,
-    is_expired_request,
-    list_visible_links,
-)
+from gulrah.contacts.queries import VisibleLink, has_blocked, is_expired_request, list_visible_links
 from gulrah.errors import ApiError, ErrorCode, NotFoundError
 from gulrah.notifications.models import NotificationKind
 from gulrah.notifications.service import Subject, enqueue_push

@@ -7,11 +7,7 @@ from uuid import UUID
 from sqlalchemy import BindParameter, ColumnElement, bindparam, func, or_, select
 
 from gulrah.sharing.models import LocationPoint, ShareSession
-from gulrah.sharing.schemas import (
-    COORDINATE_RETENTION,
-    IncomingShare,
-    OutgoingShare,
-)
+from gulrah.sharing.schemas import COORDINATE_RETENTION, IncomingShare, OutgoingShare
 from gulrah.unit_of_work import UnitOfWork
 
 IS_MANUAL_SHARE = ShareSession.check_in_id.is_(None)
