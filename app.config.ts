@@ -32,7 +32,7 @@ export default function createConfig(): ExpoConfig {
     name: 'Gulrah',
     slug: 'gulrah',
     scheme: 'gulrah',
-    version: '0.1.0',
+    version: '0.2.0',
     platforms: ['ios', 'android'],
     orientation: 'portrait',
     icon: './assets/icon.png',
