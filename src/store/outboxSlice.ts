@@ -1,4 +1,5 @@
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
 
 import type { AppErrorCode } from '@/lib/errors';
 import { isSupersededBy, type Write, type WriteKind } from '@/services/outbox/writes';
@@ -39,6 +40,9 @@ export const outboxSlice = createSlice({
   reducers: {
     writeQueued: (state, action: PayloadAction<OutboxEntry>) => appendEntry(state, action.payload),
     writeSettled: (state, action: PayloadAction<string>) => removeEntry(state, action.payload),
+    writeDiscarded(state, action: PayloadAction<Write>) {
+      state.entries = state.entries.filter(({ write }) => !shallowEqual(write, action.payload));
+    },
     writeRefused(state, action: PayloadAction<RefusedWrite>) {
       removeEntry(state, action.payload.id);
       state.refusedWrites.push(action.payload);
@@ -72,5 +76,6 @@ export const outboxSlice = createSlice({
   },
 });
 
-export const { writeQueued, writeSettled, writeRefused, refusalDismissed } = outboxSlice.actions;
+export const { writeQueued, writeSettled, writeDiscarded, writeRefused, refusalDismissed } =
+  outboxSlice.actions;
 export const { selectQueuedWrites, selectHasQueuedWrite } = outboxSlice.selectors;

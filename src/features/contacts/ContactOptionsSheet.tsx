@@ -39,7 +39,7 @@ interface ContactOptionsSheetProps {
 /** Lists what she can do with a contact, then confirms the action that she picks. */
 export function ContactOptionsSheet({ contact, onClose }: ContactOptionsSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { enqueue } = useOutbox();
+  const { enqueue, discard } = useOutbox();
   const openDialer = useDialer();
   const [pickedActionName, setPickedActionName] = useState<ActionName>();
   const kind = getContactKind(contact);
@@ -49,6 +49,7 @@ export function ContactOptionsSheet({ contact, onClose }: ContactOptionsSheetPro
 
   if (actionName) {
     const { writeKind, isDestructive } = ACTIONS[actionName];
+    const isUnsent = isUnsentRequest(contact);
     return (
       <Sheet
         isVisible
@@ -56,16 +57,17 @@ export function ContactOptionsSheet({ contact, onClose }: ContactOptionsSheetPro
         onClose={onClose}
       >
         <Confirmation
-          message={t(`contacts.actions.${actionName}.message`)}
+          message={
+            isUnsent
+              ? t('contacts.actions.withdraw.unsentMessage')
+              : t(`contacts.actions.${actionName}.message`)
+          }
           confirmLabel={t(`contacts.actions.${actionName}.label`)}
           isDestructive={isDestructive}
           onClose={onClose}
           onConfirm={() => {
-            enqueue(
-              isUnsentRequest(contact)
-                ? { kind: 'withdrawContactRequest', phone: contact.phone }
-                : { kind: writeKind, contactId: contact.id },
-            );
+            if (isUnsent) discard({ kind: 'addContact', phone: contact.phone });
+            else enqueue({ kind: writeKind, contactId: contact.id });
             onClose();
           }}
         />

@@ -39,6 +39,8 @@ export const contacts = {
       label: 'Withdraw request',
       title: 'Withdraw your request?',
       message: "She won't be able to accept it. You can send a new one later.",
+      unsentMessage:
+        "We'll stop trying to send it. If it already got through, it will show here again when you're online, and you can remove it then.",
     },
   },
   add: {

@@ -1,6 +1,6 @@
 import type { ApiClient } from './client';
 
-export function listContacts(api: ApiClient, signal?: AbortSignal) {
+export function listContacts(api: ApiClient, signal: AbortSignal) {
   return api.request('get', '/v1/contacts', { signal });
 }
 

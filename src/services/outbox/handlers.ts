@@ -1,9 +1,8 @@
 import { isNotFoundError } from '@/lib/errors';
-import { isSamePhone } from '@/lib/isSamePhone';
 import { queryKeys } from '@/lib/queryKeys';
 import { acknowledgeAlert, createAlert, resolveAlert } from '@/services/api/alerts';
 import { endCheckIn, extendCheckIn } from '@/services/api/checkIns';
-import { addContact, changeContact, listContacts, removeContact } from '@/services/api/contacts';
+import { addContact, changeContact, removeContact } from '@/services/api/contacts';
 import { submitRating } from '@/services/api/ratings';
 import { startShare, stopAllShares, stopShare } from '@/services/api/shares';
 import type { Contact, OpenCheckIns, OutgoingShare } from '@/services/api/types';
@@ -108,15 +107,6 @@ const handlers: Handlers = {
       (rows) => rows && [...rows.filter(({ id }) => id !== contact.id), contact],
     );
     refreshQueries(queryClient, queryKeys.contacts);
-  },
-
-  // An attempt whose response was lost may have created the request on the server.
-  async withdrawContactRequest(context, { phone }) {
-    const request = (await listContacts(context.api)).find(
-      (row) => row.status === 'pending' && !row.isIncoming && isSamePhone(phone, row.phone),
-    );
-    if (!request) return;
-    await handlers.removeContact(context, { kind: 'removeContact', contactId: request.id });
   },
 
   async acceptContact(context, write) {

@@ -3,7 +3,13 @@ import { withTimeout } from '@/lib/withTimeout';
 import type { ServiceContext } from '@/services/context';
 import type { Unsubscribe } from '@/services/device/types';
 import { combineUnsubscribes, onConnectivityRegained, runWhile } from '@/services/lifecycle';
-import { writeQueued, writeRefused, writeSettled, type OutboxEntry } from '@/store/outboxSlice';
+import {
+  writeDiscarded,
+  writeQueued,
+  writeRefused,
+  writeSettled,
+  type OutboxEntry,
+} from '@/store/outboxSlice';
 import type { RootState } from '@/store/store';
 
 import { sendWrite } from './handlers';
@@ -21,6 +27,8 @@ export interface Outbox {
   enqueue(write: Write): void;
   /** Queues the write and waits for the first attempt, rejecting if the server refuses that. */
   submit(write: Write): Promise<'sent' | 'queued'>;
+  /** Takes an equal write out of the queue. An earlier attempt may have reached the server. */
+  discard(write: Write): void;
   /** Attempts every queued write, the alert first. It never rejects. */
   flush(): Promise<void>;
   /** For the location task, which may run every second and has no timers in between. */
@@ -156,6 +164,7 @@ export function createOutbox(context: ServiceContext, waitUntilSaved: () => Prom
         });
       });
     },
+    discard: (write) => void store.dispatch(writeDiscarded(write)),
     flush,
     flushIfDue: async () => (isRetryDue(lastFlushAtMs) ? flush() : undefined),
   };

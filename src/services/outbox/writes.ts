@@ -7,8 +7,6 @@ export type Write =
   | { kind: 'resolveAlert'; alertId: string }
   | { kind: 'acknowledgeAlert'; alertId: string }
   | { kind: 'addContact'; phone: string }
-  /** For a request that was still queued, and so has no `contactId`. */
-  | { kind: 'withdrawContactRequest'; phone: string }
   | { kind: 'acceptContact'; contactId: string }
   | { kind: 'blockContact'; contactId: string }
   | { kind: 'unblockContact'; contactId: string }
@@ -34,7 +32,6 @@ export const WRITE_TOPICS: Record<WriteKind, string> = {
   resolveAlert: 'ownAlert',
   acknowledgeAlert: 'incomingAlerts',
   addContact: 'contacts',
-  withdrawContactRequest: 'contacts',
   acceptContact: 'contacts',
   blockContact: 'contacts',
   unblockContact: 'contacts',
@@ -83,7 +80,6 @@ export function isSupersededBy(earlier: Write, later: Write): boolean {
     case 'updateLanguage':
       return earlier.kind === later.kind;
     case 'addContact':
-    case 'withdrawContactRequest':
       return earlier.kind === 'addContact' && earlier.phone === later.phone;
     default:
       return false;
