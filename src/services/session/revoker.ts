@@ -2,13 +2,15 @@ import { toAppError } from '@/lib/errors';
 import { deleteEndedSession } from '@/services/api/auth';
 import type { ServiceContext } from '@/services/context';
 import type { Unsubscribe } from '@/services/device/types';
-import { onConnectivityRegained } from '@/services/lifecycle';
+import { combineUnsubscribes, onConnectivityRegained, runWhile } from '@/services/lifecycle';
 
 import { createTokenStore, ENDED_SESSION_TOKEN_KEY } from './tokenStore';
 
+const RETRY_INTERVAL_MS = 15_000;
+
 /** Completes an offline sign-out. Until then the server sends her pushes to this phone. */
 export interface SessionRevoker {
-  /** Attempts the revocation now, and whenever connectivity returns. */
+  /** Attempts the revocation now, and retries it until the server has answered. */
   start(): Unsubscribe;
   queueToken(token: string | null): Promise<void>;
 }
@@ -28,10 +30,19 @@ export function createSessionRevoker({ api, device, store }: ServiceContext): Se
     await tokenStore.setToken(null);
   }
 
+  // Signed out, she has no socket whose reconnection would show that the server is back.
+  function startRetryTimer(): Unsubscribe {
+    const timer = setInterval(revokeQueuedToken, RETRY_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }
+
   return {
     start() {
       void revokeQueuedToken();
-      return onConnectivityRegained(store, revokeQueuedToken);
+      return combineUnsubscribes([
+        onConnectivityRegained(store, revokeQueuedToken),
+        runWhile(store, ({ session }) => !session.isSignedIn, startRetryTimer),
+      ]);
     },
     queueToken: tokenStore.setToken,
   };

@@ -30,6 +30,16 @@ test('an empty outbox unregisters the retry task', async () => {
   expect(app.device.retryTask.isRegistered).toBe(false);
 });
 
+test('the retry task stays registered in the background, where it may be running', async () => {
+  const app = await queueAlertWithoutLocation();
+  await setAppStatus(app, 'background');
+
+  await setConnected(app, true);
+
+  expect(listQueuedKinds(app)).toEqual([]);
+  expect(app.device.retryTask.isRegistered).toBe(true);
+});
+
 test('a launch for the retry task lasts until the server has accepted the alert', async () => {
   const app = await queueAlertWithoutLocation();
   await setAppStatus(app, 'background');

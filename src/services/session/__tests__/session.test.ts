@@ -159,6 +159,15 @@ describe('after an offline sign-out', () => {
     expect(app.device.secureStore.items.size).toBe(0);
   });
 
+  test('the server ends the session once it is reachable again', async () => {
+    const app = await startRuntime();
+    app.api.setReachable(false);
+    await signOut(app);
+    app.api.setReachable(true);
+    await advanceTime(MINUTE_MS);
+    expect(app.api.data.sessionToken).toBeNull();
+  });
+
   test('a failed revocation is retried at the next launch', async () => {
     const app = await signOutOffline();
     app.api.setReachable(false);
