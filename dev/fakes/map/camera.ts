@@ -1,5 +1,5 @@
 import type { Coordinates } from '@/lib/geo';
-import { FIT_MARGIN } from '@/services/device/map/fit';
+import { FIT_MARGIN, getVerticalFitMargin } from '@/services/device/map/fit';
 import type { MapBounds, MapPadding } from '@/services/device/map/types';
 
 export interface Point {
@@ -69,8 +69,7 @@ export function fitCamera(
   const scale = clampScale(
     Math.min(
       (width - 2 * FIT_MARGIN.horizontal) / (southEast.x - northWest.x),
-      Math.max(visibleHeight - 2 * FIT_MARGIN.vertical, FIT_MARGIN.vertical) /
-        (southEast.y - northWest.y),
+      (visibleHeight - 2 * getVerticalFitMargin(visibleHeight)) / (southEast.y - northWest.y),
     ),
   );
   const origin = {

@@ -38,7 +38,7 @@ export function GoogleMapView({
   const bounds = getFitBounds(fitCoordinates, minSpanM);
   const visibleHeight = height - top - bottom;
   // Android throws when it fits bounds into a map that has no visible area.
-  const canFit = isReady && visibleHeight > 2 * FIT_MARGIN.vertical;
+  const canFit = isReady && visibleHeight > FIT_MARGIN.vertical;
   const followedBounds = canFit && fitKeyAtGesture !== fitKey ? bounds : null;
   useCameraFit(mapRef, followedBounds, visibleHeight, isMotionReduced);
 

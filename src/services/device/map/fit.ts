@@ -8,6 +8,11 @@ const DEFAULT_MIN_SPAN_M = 400;
 /** Points between the fitted bounds and the edge of the padded map, so that markers show whole. */
 export const FIT_MARGIN = { horizontal: 68, vertical: 28 };
 
+/** The vertical margin, reduced on a short map to leave the bounds a third of `visibleHeight`. */
+export function getVerticalFitMargin(visibleHeight: number): number {
+  return Math.min(FIT_MARGIN.vertical, Math.floor(visibleHeight / 3));
+}
+
 function getRange(values: number[], minSpan: number): [number, number] {
   const min = Math.min(...values);
   const max = Math.max(...values);

@@ -1,15 +1,8 @@
 import { useEffect, useRef, type RefObject } from 'react';
 import type MapView from 'react-native-maps';
 
-import { FIT_MARGIN } from './fit';
+import { FIT_MARGIN, getVerticalFitMargin } from './fit';
 import type { MapBounds } from './types';
-
-const EDGE_PADDING = {
-  top: FIT_MARGIN.vertical,
-  bottom: FIT_MARGIN.vertical,
-  left: FIT_MARGIN.horizontal,
-  right: FIT_MARGIN.horizontal,
-};
 
 /** Moves the camera when the values of `bounds` or `visibleHeight` change. Null leaves it alone. */
 export function useCameraFit(
@@ -29,8 +22,10 @@ export function useCameraFit(
       { latitude: bounds.south, longitude: bounds.west },
       { latitude: bounds.north, longitude: bounds.east },
     ];
+    const vertical = getVerticalFitMargin(visibleHeight);
+    const { horizontal } = FIT_MARGIN;
     mapRef.current?.fitToCoordinates(corners, {
-      edgePadding: EDGE_PADDING,
+      edgePadding: { top: vertical, bottom: vertical, left: horizontal, right: horizontal },
       animated: previousFit !== null && !isMotionReduced,
     });
   }, [mapRef, bounds, visibleHeight, isMotionReduced]);

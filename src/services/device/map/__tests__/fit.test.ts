@@ -1,5 +1,5 @@
 import { getDistanceM } from '@/lib/geo';
-import { getFitBounds } from '@/services/device/map/fit';
+import { getFitBounds, getVerticalFitMargin } from '@/services/device/map/fit';
 
 test('returns null without coordinates', () => {
   expect(getFitBounds([])).toBeNull();
@@ -19,4 +19,11 @@ test.each([0, 25, 60])('extends one point at latitude %d to minSpanM on both axe
 
   expect(getDistanceM({ lat: south, lng: 67 }, { lat: north, lng: 67 })).toBeCloseTo(500, -1);
   expect(getDistanceM({ lat, lng: west }, { lat, lng: east })).toBeCloseTo(500, -1);
+});
+
+test.each([
+  [400, 28],
+  [60, 20],
+])('a map %i high has a vertical margin of %i', (visibleHeight, expectedMargin) => {
+  expect(getVerticalFitMargin(visibleHeight)).toBe(expectedMargin);
 });
