@@ -3,6 +3,7 @@ import { openRateLocation, openRatings, sendScore, submitRating } from './suppor
 import { expect, test } from './support/test';
 
 const HOUR_S = 3600;
+const DAILY_RATING_LIMIT = 50;
 
 /** A position far from the sample ratings. Each test uses its own `index`. */
 function createUnratedPosition(index: number) {
@@ -75,4 +76,20 @@ test('a rating made offline survives a restart and is sent', async ({ createRide
 
   await expect(page.getByTestId('area-details')).toContainText('1 rating');
   await expect(page.getByText('Your rating is waiting to be sent.')).toBeHidden();
+});
+
+test('with large text, a refusal and the button stay in view', async ({ createRider, openApp }) => {
+  const position = createUnratedPosition(3);
+  const sana = await createRider();
+  for (let index = 0; index < DAILY_RATING_LIMIT; index += 1) await submitRating(sana, position, 3);
+  const page = await openApp(sana, { position: createUnratedPosition(4) });
+  await page.setViewportSize({ width: 360, height: 720 });
+  await updateDevice(page, { fontScale: 2 });
+  await openRatings(page);
+  await openRateLocation(page);
+
+  await sendScore(page, 4);
+
+  await expect(page.getByRole('alert')).toBeInViewport();
+  await expect(page.getByRole('button', { name: 'Send rating' })).toBeInViewport();
 });

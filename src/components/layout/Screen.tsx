@@ -30,7 +30,7 @@ export function Screen({
   const topInset = useSafeAreaInsets().top;
   const [isHeroScrolled, setIsHeroScrolled] = useState(false);
   const bottomInset = useBottomInset();
-  const { isPinned, measureFooter } = useFooterPlacement();
+  const { isPinned, measureFooter, scrollViewRef } = useFooterPlacement();
   const isFooterScrolled = isScrollable && !isPinned;
   const footerView = footer ? (
     <View
@@ -47,6 +47,7 @@ export function Screen({
       {header}
       {isScrollable ? (
         <ScrollView
+          ref={scrollViewRef}
           keyboardShouldPersistTaps="handled"
           scrollEventThrottle={SCROLL_THROTTLE_MS}
           onScroll={({ nativeEvent }) =>

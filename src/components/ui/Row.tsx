@@ -129,7 +129,8 @@ const LAYOUTS = {
   }),
   wrapping: StyleSheet.create({
     body: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
-    texts: { flexGrow: 1, flexShrink: 1 },
+    // Yoga gives a sole child that both grows and shrinks a basis of 0, so nothing would wrap.
+    texts: { flexGrow: 1, maxWidth: '100%' },
   }),
   stacked: StyleSheet.create({ body: { alignItems: 'flex-start' }, texts: { maxWidth: '100%' } }),
 };

@@ -69,7 +69,11 @@ export function Sheet({
             style={[styles.sheet, { paddingBottom: insets.bottom }]}
           >
             <View style={[styles.header, hasLargeText && styles.wrappingHeader]}>
-              <Text role="heading" variant={titleVariant} style={styles.title}>
+              <Text
+                role="heading"
+                variant={titleVariant}
+                style={[styles.title, hasLargeText ? styles.wrappingTitle : styles.inlineTitle]}
+              >
                 {title}
               </Text>
               <View style={styles.controls}>
@@ -109,6 +113,9 @@ const styles = StyleSheet.create({
   },
   // A title that does not fit beside the controls goes below them.
   wrappingHeader: { flexWrap: 'wrap-reverse', justifyContent: 'flex-end' },
-  title: { flexGrow: 1, flexShrink: 1, marginEnd: spacing.sm },
+  title: { paddingEnd: spacing.sm },
+  inlineTitle: { flex: 1 },
+  // With flexShrink as well, Yoga would give it a basis of 0 and never wrap.
+  wrappingTitle: { flexGrow: 1, maxWidth: '100%' },
   controls: { flexDirection: 'row', alignItems: 'center' },
 });

@@ -11,7 +11,7 @@ interface SheetBodyProps extends PropsWithChildren {
 
 /** The scrolling content of a Sheet. */
 export function SheetBody({ footer, children }: SheetBodyProps): ReactElement {
-  const { isPinned, measureFooter } = useFooterPlacement();
+  const { isPinned, measureFooter, scrollViewRef } = useFooterPlacement();
   const footerView = footer ? (
     <View onLayout={measureFooter} style={[styles.section, styles.footer]}>
       {footer}
@@ -20,7 +20,7 @@ export function SheetBody({ footer, children }: SheetBodyProps): ReactElement {
 
   return (
     <>
-      <ScrollView keyboardShouldPersistTaps="handled">
+      <ScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled">
         <View style={[styles.section, !footer && styles.lastSection]}>{children}</View>
         {!isPinned && footerView}
       </ScrollView>

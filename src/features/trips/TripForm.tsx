@@ -13,7 +13,6 @@ import { ContactChoices } from '@/features/sharing/ContactChoices';
 import type { AcceptedContact } from '@/features/sharing/useAcceptedContacts';
 import { useBackgroundDisclosure } from '@/features/sharing/useBackgroundDisclosure';
 import { useConnectionStatus } from '@/hooks/useConnectionStatus';
-import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { formatError } from '@/lib/formatError';
 import type { City } from '@/services/api/types';
 
@@ -36,8 +35,7 @@ export function TripForm({ header, busChoices, city, bus, contacts }: TripFormPr
   const disclosure = useBackgroundDisclosure();
   const isStarted = useLeaveOnceStarted(disclosure);
   const isConnected = useConnectionStatus() === 'online';
-  const hasLargeText = useHasLargeText();
-  const errorText = !isStarted && form.error ? formatError(t, form.error) : null;
+  const errorText = form.error ? formatError(t, form.error) : null;
 
   function renderProblem(): ReactNode {
     if (isStarted) return null;
@@ -45,12 +43,7 @@ export function TripForm({ header, busChoices, city, bus, contacts }: TripFormPr
       return <Notice tone="danger" message={t(`trips.start.missing.${form.missingField}`)} />;
     }
     if (errorText) {
-      // With large text the cause ends the form: a taller footer would scroll out of view.
-      return hasLargeText ? (
-        <Notice tone="danger" message={t('trips.start.failed')} />
-      ) : (
-        <Notice tone="danger" title={t('trips.start.failed')} message={errorText} />
-      );
+      return <Notice tone="danger" title={t('trips.start.failed')} message={errorText} />;
     }
     return (
       !isConnected && <Notice icon="cloud-offline-outline" message={t('trips.start.offline')} />
@@ -94,7 +87,6 @@ export function TripForm({ header, busChoices, city, bus, contacts }: TripFormPr
       <Text variant="label" color="secondary">
         {t('trips.start.explanation')}
       </Text>
-      {hasLargeText && errorText && <Notice tone="danger" message={errorText} />}
       <BackgroundDisclosureSheet disclosure={disclosure} />
     </Screen>
   );
