@@ -1,4 +1,4 @@
-import { getCityName } from '@/lib/cityName';
+import { getTranslatedName } from '@/lib/translatedNames';
 
 import { useCities } from './useCities';
 import { useLanguage } from './useLanguage';
@@ -11,7 +11,7 @@ export function useCityNameReader(): CityNameReader {
   const { language } = useLanguage();
   return (cityId) => {
     const city = cities?.find(({ id }) => id === cityId);
-    return city && getCityName(city, language);
+    return city && getTranslatedName(city, language);
   };
 }
 

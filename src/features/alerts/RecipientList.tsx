@@ -34,7 +34,7 @@ interface RecipientListProps {
 /** Contacts and authorities are separate cards, so that neither's status reads as the other's. */
 export function RecipientList({ recipients, isComplete }: RecipientListProps): ReactElement {
   const { t } = useTranslation();
-  const getCityName = useCityNameReader();
+  const getCityNameById = useCityNameReader();
   const contacts = recipients.filter(({ type }) => type === 'contact');
   const authorities = recipients.filter(({ type }) => type === 'authority');
 
@@ -46,7 +46,7 @@ export function RecipientList({ recipients, isComplete }: RecipientListProps): R
         icon={isAuthority ? 'shield-outline' : undefined}
         leading={<Avatar name={recipient.name} />}
         title={formatRecipientName(t, recipient)}
-        subtitle={isAuthority ? (getCityName(recipient.id) ?? recipient.name) : undefined}
+        subtitle={isAuthority ? (getCityNameById(recipient.id) ?? recipient.name) : undefined}
         badge={<Badge {...BADGES[recipient.status]} label={formatRecipientStatus(t, recipient)} />}
       />
     );

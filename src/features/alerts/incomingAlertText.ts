@@ -1,8 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import { formatAge, formatDistance, formatTime } from '@/lib/format';
-import { getHeadsign } from '@/lib/headsign';
-import { getStopName } from '@/lib/stopName';
+import { getHeadsign, getTranslatedName } from '@/lib/translatedNames';
 import type { IncomingAlert } from '@/services/api/types';
 
 const AT_STOP_DISTANCE_M = 15;
@@ -24,7 +23,7 @@ export function formatNearestStop(
   stop: IncomingAlert['nearestStop'],
 ): string {
   if (!stop) return t('alerts.incoming.herLocation');
-  const stopName = getStopName(stop, language);
+  const stopName = getTranslatedName(stop, language);
   return stop.distanceM < AT_STOP_DISTANCE_M
     ? t('alerts.incoming.atStop', { stopName })
     : t('alerts.incoming.nearStop', { distance: formatDistance(t, stop.distanceM), stopName });

@@ -6,7 +6,7 @@ import { QueryView } from '@/components/ui/QueryView';
 import { SkeletonRows } from '@/components/ui/SkeletonRows';
 import type { CityNetwork, CityNetworkQuery } from '@/hooks/useCityNetwork';
 import { useLanguage } from '@/hooks/useLanguage';
-import { getCityName } from '@/lib/cityName';
+import { getTranslatedName } from '@/lib/translatedNames';
 
 interface NetworkViewProps {
   query: CityNetworkQuery;
@@ -27,7 +27,9 @@ export function NetworkView({ query, children, isCompact }: NetworkViewProps): R
         ) : (
           <EmptyState
             icon="bus-outline"
-            title={t('buses.noTimetable.title', { city: getCityName(network.city, language) })}
+            title={t('buses.noTimetable.title', {
+              city: getTranslatedName(network.city, language),
+            })}
             message={t('buses.noTimetable.message')}
             isCompact={isCompact}
           />

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useLanguage } from '@/hooks/useLanguage';
 import { formatCityTime } from '@/lib/cityTime';
-import { getStopName, type NamedStop } from '@/lib/stopName';
+import { getTranslatedName, type Named } from '@/lib/translatedNames';
 import type { Stop, StopList } from '@/services/api/transit';
 import type { City } from '@/services/api/types';
 
@@ -15,7 +15,7 @@ const MAX_ROUTE_NAME_COUNT = 3;
 type Directed = Pick<Stop, 'destination' | 'destinationTranslations'>;
 
 interface BusText {
-  getName(stop: NamedStop): string;
+  getName(stop: Named): string;
   getDestination(item: Directed): string;
   /** "to Tower". */
   formatDestination(item: Directed): string;
@@ -42,7 +42,7 @@ export function useBusText(): BusText {
     t('buses.toDestination', { destination: getDestination(item) });
 
   return {
-    getName: (stop) => getStopName(stop, language),
+    getName: (stop) => getTranslatedName(stop, language),
     getDestination,
     formatDestination,
     formatDirection(stop, { stops }, nextBus) {

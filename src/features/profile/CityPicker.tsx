@@ -22,8 +22,8 @@ export function CityPicker({ control }: { control: Control<ProfileValues> }): Re
   const { direction } = useLanguage();
   const cities = useCities();
   const { field, fieldState } = useController({ control, name: 'cityId' });
-  const getCityName = useCityNameReader();
-  const script = getScript(getCityName(field.value) ?? null, direction);
+  const getCityNameById = useCityNameReader();
+  const script = getScript(getCityNameById(field.value) ?? null, direction);
   const { fontFamily, fontSize } = getFontStyle('body', script);
 
   return (
@@ -58,7 +58,7 @@ export function CityPicker({ control }: { control: Control<ProfileValues> }): Re
             >
               <Picker.Item value="" label={t('auth.profile.cityPlaceholder')} />
               {cityList.map((city) => (
-                <Picker.Item key={city.id} value={city.id} label={getCityName(city.id)} />
+                <Picker.Item key={city.id} value={city.id} label={getCityNameById(city.id)} />
               ))}
             </Picker>
           </View>

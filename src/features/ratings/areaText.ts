@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 
 import { formatDate, formatDistance } from '@/lib/format';
 import { getDistanceM, type Coordinates } from '@/lib/geo';
-import { getStopName } from '@/lib/stopName';
+import { getTranslatedName } from '@/lib/translatedNames';
 import type { AreaSummary } from '@/services/api/ratings';
 
 import { containsPoint, getCenter } from './bounds';
@@ -22,7 +22,7 @@ const DIRECTIONS = [
 export function formatAreaName(t: TFunction, language: string, area: AreaSummary): string {
   const stop = area.nearestStop;
   if (!stop) return t('ratings.area.unnamed');
-  return t('ratings.area.nearStop', { name: getStopName(stop, language) });
+  return t('ratings.area.nearStop', { name: getTranslatedName(stop, language) });
 }
 
 /** "12 ratings · last on 8 Jan". */

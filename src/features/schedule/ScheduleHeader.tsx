@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { useLanguage } from '@/hooks/useLanguage';
-import { getCityName } from '@/lib/cityName';
+import { getTranslatedName } from '@/lib/translatedNames';
 import { getUtcOffsetS } from '@/lib/cityTime';
 import { isScheduleExpired } from '@/lib/isScheduleExpired';
 import type { RouteSchedule } from '@/services/api/transit';
@@ -18,7 +18,7 @@ interface ScheduleHeaderProps {
 /** Never calls an expired schedule today's, and names the time zone when the phone's differs. */
 export function ScheduleHeader({ schedule, city, nowMs }: ScheduleHeaderProps): ReactElement {
   const { t } = useTranslation();
-  const cityName = getCityName(city, useLanguage().language);
+  const cityName = getTranslatedName(city, useLanguage().language);
   const isExpired = schedule !== undefined && isScheduleExpired(schedule, nowMs);
   const phoneUtcOffsetS = -new Date(nowMs).getTimezoneOffset() * 60;
   const isPhoneOnCityTime = phoneUtcOffsetS === getUtcOffsetS(nowMs, city);

@@ -5,7 +5,7 @@ import { useCities } from '@/hooks/useCities';
 import { useLanguage } from '@/hooks/useLanguage';
 import { formatCityTime } from '@/lib/cityTime';
 import type { Instant } from '@/lib/format';
-import { getHeadsign } from '@/lib/headsign';
+import { getHeadsign } from '@/lib/translatedNames';
 import type { OwnCheckIn, WatchedCheckIn } from '@/services/api/types';
 
 interface TripText {
