@@ -109,6 +109,15 @@ describe('a sent alert', () => {
     expect(screen.getByText(/aren't updating/)).toBeOnTheScreen();
   });
 
+  it('offers a text to her contacts when the connection is lost', async () => {
+    const app = await renderOpenAlert();
+    await setConnected(app, false);
+
+    await pressButton('Text my location to contacts');
+
+    expect(app.device.linking.openedLinks).toMatchObject([{ kind: 'textMessage' }]);
+  });
+
   it('opens again from the Alert button without a second alert', async () => {
     const app = await renderOpenAlert();
     await pressButton('Back');
@@ -189,7 +198,7 @@ describe('"I\'m safe"', () => {
     await setConnected(app, false);
 
     await confirmSafety();
-    expect(getHeading('Nobody has been told yet')).toBeOnTheScreen();
+    expect(getHeading("They don't know you're safe yet")).toBeOnTheScreen();
 
     await setConnected(app, true);
     expect(getHeading("We're glad you're safe")).toBeOnTheScreen();

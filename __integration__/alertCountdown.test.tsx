@@ -66,6 +66,30 @@ it.each(['Cancel', 'Send now'])('ignores "%s" during the first 500 ms', async (l
   expect(getHeading('Sending your alert')).toBeOnTheScreen();
 });
 
+it('is not cancelled by rapid taps that continue from Alert', async () => {
+  await renderApp();
+  await pressButton('Alert');
+
+  for (let tapCount = 0; tapCount < 5; tapCount += 1) {
+    await advanceTime(280);
+    await pressButton('Cancel');
+  }
+
+  expect(getHeading('Sending your alert')).toBeOnTheScreen();
+});
+
+it('removes the "cancelled" message of the previous countdown', async () => {
+  await renderApp();
+  await pressButton('Alert');
+  await advanceTime(SECOND_MS);
+  await pressButton('Cancel');
+  expect(screen.getByText(/Nothing was sent/)).toBeOnTheScreen();
+
+  await pressButton('Alert');
+
+  expect(screen.queryByText(/Nothing was sent/)).not.toBeOnTheScreen();
+});
+
 it('sends nothing after Cancel', async () => {
   const app = await renderApp();
   await pressButton('Alert');

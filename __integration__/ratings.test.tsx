@@ -150,7 +150,7 @@ describe('the list of nearby areas', () => {
     const rows = screen.getAllByRole('button', { name: /ratings$/ });
     expect(rows.map((row) => row.props.accessibilityLabel)).toEqual([
       '3.7 out of 5, Safe. Near Nursery stop. You are here. 12 ratings',
-      'No bus stop nearby. 340 m north. Not enough ratings',
+      'No bus stop nearby. 340\u00A0m north. Not enough ratings',
     ]);
   });
 

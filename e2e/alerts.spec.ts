@@ -132,7 +132,7 @@ test('an incoming alert follows her position and its nearest stop', async ({
   await sana.linkTo(amna);
   await createAlert(sana);
   const page = await openApp(amna);
-  await expect(getButton(page, /m from Nursery stop.*Within 35 m/)).toBeVisible();
+  await expect(getButton(page, /m from Nursery stop.*Within 35\sm/)).toBeVisible();
 
   await sana.request('POST', '/points', { ...STREET_POINT, lat: 24.8607 });
 

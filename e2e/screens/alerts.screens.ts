@@ -70,7 +70,7 @@ test('own alert while offline', async ({ createRider, openApp }) => {
 
   await getButton(page, "Your alert hasn't been sent").click();
   await resolveAlert(page);
-  await expect(getHeading(page, 'Nobody has been told yet')).toBeVisible();
+  await expect(getHeading(page, "They don't know you're safe yet")).toBeVisible();
   await captureScreen(page, 'alerts/resolve-waiting');
 });
 
@@ -168,7 +168,12 @@ test('several incoming alerts', async ({ createRider, openApp }) => {
     createIncomingAlert({
       displayName: LONG_NAME,
       location: createPoint({ recordedAt: new Date(Date.now() - 420_000).toISOString() }),
-      plannedBus: { routeShortName: 'P1', headsign: 'Tower', vehicleLabel: 'JB-4021' },
+      plannedBus: {
+        routeShortName: 'P1',
+        headsign: 'Tower',
+        headsignTranslations: { ur: 'ٹاور' },
+        vehicleLabel: 'JB-4021',
+      },
     }),
     createIncomingAlert({
       id: 'alert-hira',
@@ -176,7 +181,12 @@ test('several incoming alerts', async ({ createRider, openApp }) => {
       displayName: 'Hira',
       location: null,
       nearestStop: null,
-      plannedBus: { routeShortName: 'P2', headsign: 'Malir', vehicleLabel: null },
+      plannedBus: {
+        routeShortName: 'P2',
+        headsign: 'Malir',
+        headsignTranslations: { ur: 'ملیر' },
+        vehicleLabel: null,
+      },
     }),
   ];
   const amna = await createRider({ name: 'Amna' });

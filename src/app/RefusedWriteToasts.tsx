@@ -16,7 +16,7 @@ const NAMED_KINDS = [
 /** Reports each queued write that the server refused, once the app is in the foreground. */
 export function RefusedWriteToasts(): null {
   const { t } = useTranslation();
-  const showToast = useToast();
+  const { showToast } = useToast();
   const isAppActive = useIsAppActive();
   const { refusedWrites, dismiss } = useRefusedWrites();
 

@@ -7,7 +7,7 @@ import { useToast } from '@/hooks/useToast';
 export function useDialer(): (phone: string) => void {
   const { t } = useTranslation();
   const { linking } = useDevice();
-  const showToast = useToast();
+  const { showToast } = useToast();
 
   return (phone) => {
     linking

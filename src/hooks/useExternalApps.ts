@@ -14,7 +14,7 @@ interface ExternalApps {
 export function useExternalApps(): ExternalApps {
   const { t } = useTranslation();
   const { linking } = useDevice();
-  const showToast = useToast();
+  const { showToast } = useToast();
 
   return {
     openMaps(coordinates) {

@@ -1,14 +1,18 @@
 import { createContext, useContext } from 'react';
 
 export type ToastKind = 'success' | 'error';
-export type ShowToast = (message: string, kind?: ToastKind) => void;
 
-export const ToastContext = createContext<ShowToast | null>(null);
+export interface ToastControls {
+  showToast(message: string, kind?: ToastKind): void;
+  dismissToast(): void;
+}
 
-export function useToast(): ShowToast {
-  const showToast = useContext(ToastContext);
-  if (!showToast) {
+export const ToastContext = createContext<ToastControls | null>(null);
+
+export function useToast(): ToastControls {
+  const controls = useContext(ToastContext);
+  if (!controls) {
     throw new Error('useToast requires a ToastProvider ancestor');
   }
-  return showToast;
+  return controls;
 }

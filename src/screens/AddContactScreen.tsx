@@ -21,7 +21,7 @@ const formSchema = z.object({ phone: phoneSchema });
 export function AddContactScreen(): ReactElement {
   const { t } = useTranslation();
   const { submit } = useOutbox();
-  const showToast = useToast();
+  const { showToast } = useToast();
   const { control, handleSubmit } = useForm({
     defaultValues: { phone: '' },
     resolver: zodResolver(formSchema),

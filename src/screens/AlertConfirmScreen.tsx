@@ -13,7 +13,7 @@ type CountdownProps = Pick<ScreenProps<'AlertConfirm'>, 'navigation'>;
 /** The runtime owns the deadline and sends the alert. This only follows it. */
 function AlertCountdown({ navigation }: CountdownProps): ReactElement | null {
   const { t } = useTranslation();
-  const showToast = useToast();
+  const { showToast } = useToast();
   const isFocused = useIsFocused();
   const { countdownDeadlineMs, alert, sendNow, cancelCountdown } = useOwnAlert();
   const isCountingDown = countdownDeadlineMs !== null;

@@ -20,7 +20,7 @@ import { formatError } from '@/lib/formatError';
 
 export function ProfileSetupScreen(): ReactElement {
   const { t } = useTranslation();
-  const showToast = useToast();
+  const { showToast } = useToast();
   const { signOut } = useAuth();
   const { form, saveProfile } = useProfileForm();
   const setup = useProfileSetup(saveProfile);

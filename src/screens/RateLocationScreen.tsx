@@ -22,7 +22,7 @@ import { useToast } from '@/hooks/useToast';
 
 export function RateLocationScreen(): ReactElement {
   const { t } = useTranslation();
-  const showToast = useToast();
+  const { showToast } = useToast();
   const isOnline = useConnectionStatus() === 'online';
   const { fix, fixProblem, isPermitted, hasEarlierRating } = useRatingLocation();
   const submission = useSubmitRating();

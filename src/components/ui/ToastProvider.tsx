@@ -1,11 +1,11 @@
-import { useCallback, useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { useEffect, useMemo, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { ToastContext, type ShowToast, type ToastKind } from '@/hooks/useToast';
+import { ToastContext, type ToastControls, type ToastKind } from '@/hooks/useToast';
 import { colors } from '@/theme/colors';
 import { borderWidth, radius, shadow, size, spacing } from '@/theme/metrics';
 
@@ -21,8 +21,11 @@ const BOTTOM_OFFSET = size.row + size.alertButton + spacing.xl;
 export function ToastProvider({ children }: PropsWithChildren): ReactElement {
   const insets = useSafeAreaInsets();
   const [toast, setToast] = useState<{ message: string; kind: ToastKind } | null>(null);
-  const showToast = useCallback<ShowToast>(
-    (message, kind = 'success') => setToast({ message, kind }),
+  const controls = useMemo<ToastControls>(
+    () => ({
+      showToast: (message, kind = 'success') => setToast({ message, kind }),
+      dismissToast: () => setToast(null),
+    }),
     [],
   );
   useAnnouncement(toast?.message);
@@ -36,7 +39,7 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
   }, [toast]);
 
   return (
-    <ToastContext value={showToast}>
+    <ToastContext value={controls}>
       {children}
       {toast && (
         <View role="status" style={[styles.toast, { bottom: insets.bottom + BOTTOM_OFFSET }]}>

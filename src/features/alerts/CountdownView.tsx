@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -37,9 +37,17 @@ export function CountdownView({
   const { data: contacts } = useAcceptedContacts();
   const recipients = formatAudience(t, contacts, useCityName(useCurrentCity()?.id));
   const [shownAtMs] = useState(Date.now);
+  const lastCancelTapMsRef = useRef(shownAtMs);
 
-  function runUnlessGuarded(action: () => void): void {
-    if (Date.now() - shownAtMs >= TAP_GUARD_MS) action();
+  function sendUnlessGuarded(): void {
+    if (Date.now() - shownAtMs >= TAP_GUARD_MS) onSendNow();
+  }
+
+  // She may keep tapping where Alert was, so each ignored tap restarts the guard.
+  function cancelUnlessGuarded(): void {
+    const guardStartMs = lastCancelTapMsRef.current;
+    lastCancelTapMsRef.current = Date.now();
+    if (Date.now() - guardStartMs >= TAP_GUARD_MS) onCancel();
   }
 
   return (
@@ -71,7 +79,7 @@ export function CountdownView({
             isCentered
             accessibilityHint={t('alerts.confirm.cancelHint')}
             accessibilityActions={[{ name: 'activate', label: t('common.cancel') }]}
-            onAccessibilityAction={() => runUnlessGuarded(onCancel)}
+            onAccessibilityAction={cancelUnlessGuarded}
           >
             {isPractice ? t('alerts.practice.confirmTitle') : t('alerts.confirm.title')}
           </Text>
@@ -83,16 +91,12 @@ export function CountdownView({
         </View>
         <CountdownRing deadlineMs={deadlineMs} isPractice={isPractice} />
       </ScrollView>
-      <Button
-        label={t('alerts.confirm.sendNow')}
-        variant="dark"
-        onPress={() => runUnlessGuarded(onSendNow)}
-      />
+      <Button label={t('alerts.confirm.sendNow')} variant="dark" onPress={sendUnlessGuarded} />
       <Button
         label={t('common.cancel')}
         variant="light"
         size="large"
-        onPress={() => runUnlessGuarded(onCancel)}
+        onPress={cancelUnlessGuarded}
       />
     </View>
   );

@@ -88,7 +88,7 @@ export function OpenAlertView({ alert, onResolve }: OpenAlertViewProps): ReactEl
   const helpButtons = (
     <>
       <EmergencyCallButton />
-      {!isSent && (
+      {(!isSent || isDisconnected) && (
         <Button
           label={
             textLocation && phones.length > 0

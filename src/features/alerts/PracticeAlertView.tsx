@@ -23,7 +23,7 @@ export function PracticeAlertView(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [isConfirming, setIsConfirming] = useState(false);
-  const showToast = useToast();
+  const { showToast } = useToast();
   const location = useCurrentLocation();
   const cityName = useCityName(useCurrentCity()?.id);
   const { data: contacts } = useAcceptedContacts();

@@ -19,7 +19,7 @@ interface ResendCodeButtonProps {
 export function ResendCodeButton({ phone, resendAfterS }: ResendCodeButtonProps): ReactElement {
   const { t } = useTranslation();
   const { requestCode } = useAuth();
-  const showToast = useToast();
+  const { showToast } = useToast();
   const nowMs = useServerNow();
   const [resendAtMs, setResendAtMs] = useState(nowMs + resendAfterS * 1000);
   const resend = useMutation({

@@ -24,7 +24,7 @@ interface ProfileEditorProps {
 export function ProfileEditor({ user, header }: ProfileEditorProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const showToast = useToast();
+  const { showToast } = useToast();
   const { form, saveProfile } = useProfileForm(user);
   const update = useMutation({
     mutationFn: saveProfile,

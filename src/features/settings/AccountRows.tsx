@@ -55,7 +55,7 @@ interface AccountActionSheetProps {
 function AccountActionSheet({ action, onClose }: AccountActionSheetProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const showToast = useToast();
+  const { showToast } = useToast();
   const auth = useAuth();
   const { alert, isResolveWaiting } = useOwnAlert();
   const unsentCount = useQueuedWrites(...DISCARDED_WRITE_KINDS).length;

@@ -13,7 +13,7 @@ import { useOwnTrip } from './useOwnTrip';
 /** Tells her of her trip's deadline and of its end on whichever screen she is. Draws nothing. */
 export function TripMonitor(): ReactElement | null {
   const { t } = useTranslation();
-  const showToast = useToast();
+  const { showToast } = useToast();
   const state = useOwnCheckIn();
   const hasTrip = state !== null;
   const hadTrip = useRef(hasTrip);

@@ -10,8 +10,8 @@ it('picks plural forms without Intl.PluralRules, as on Hermes', () => {
   const { t } = createI18n('en');
 
   expect([1, 2].map((count) => t('common.age.days', { count }))).toEqual([
-    '1 day ago',
-    '2 days ago',
+    '1\u00A0day ago',
+    '2\u00A0days ago',
   ]);
 });
 

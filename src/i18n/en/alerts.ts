@@ -86,7 +86,7 @@ export const alerts = {
     title: 'Alert ended',
     heading: "We're glad you're safe",
     message: 'We tell everyone who got your alert. It no longer shows your location.',
-    waitingHeading: 'Nobody has been told yet',
+    waitingHeading: "They don't know you're safe yet",
     waitingMessage: "Anyone who got your alert is told that you're safe once you're connected.",
     signedOutMessage: "Anyone who got your alert is told that you're safe once you sign in again.",
     textSafe: "Text my contacts I'm safe",

@@ -40,7 +40,7 @@ export const buses = {
   noService: {
     title: 'No buses scheduled today',
     short: 'No buses today',
-    message: "Don't wait here. No bus stops here today.",
+    message: "Don't wait here. No bus comes here today.",
   },
   noMoreBuses: {
     title: 'No more buses today',

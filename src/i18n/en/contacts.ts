@@ -10,6 +10,11 @@ export const contacts = {
   endsInDays_other: 'Request ends in {{count}} days',
   endsInHours_one: 'Request ends in {{count}} hour',
   endsInHours_other: 'Request ends in {{count}} hours',
+  invite: {
+    label: 'Text her about Gulrah',
+    hint: 'She needs the app to see your request',
+    text: "I've added you as a trusted contact in the Gulrah app. Please sign in with this number and accept, so that you get my alerts.",
+  },
   requestWaiting: 'Not sent yet',
   changesWaiting_one: "{{count}} change is waiting. It takes effect when you're connected.",
   changesWaiting_other: "{{count}} changes are waiting. They take effect when you're connected.",

@@ -52,7 +52,7 @@ export const settings = {
     },
     alerts: {
       title: 'Your alerts',
-      body: "Your contacts and the city's rescue desk get your name, number, note and location. We keep its times and who received it for 30 days after you're safe. What they have already received can't be taken back.",
+      body: "Your contacts and the city's rescue desk get your name, number, note and location. We keep each alert's times and who received it for 30 days after you're safe. What they have already received can't be taken back.",
     },
     trips: {
       title: 'Watched trips',

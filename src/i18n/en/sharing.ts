@@ -6,7 +6,7 @@ export const sharing = {
     },
     blocked: {
       title: 'Location is blocked for Gulrah',
-      instruction: 'In Settings, choose Location and allow it.',
+      instruction: "In your phone's settings, choose Location and allow it.",
     },
     servicesOff: {
       title: "Your phone's location is off",
@@ -14,7 +14,7 @@ export const sharing = {
     },
     approximate: {
       title: 'Your location is only approximate',
-      instruction: 'In Settings, choose Location and turn on precise location.',
+      instruction: "In your phone's settings, choose Location and turn on precise location.",
     },
     allow: 'Allow location',
     openSettings: 'Open Settings',

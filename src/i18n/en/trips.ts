@@ -42,7 +42,7 @@ export const trips = {
     title: 'End this trip?',
     message: "Your contacts are told that you ended it. Nobody is told if you don't arrive.",
     confirm: 'End my trip',
-    keep: 'Keep watching',
+    keep: 'Keep my trip on',
   },
   prompt: {
     screenTitle: 'Your trip',
@@ -53,6 +53,7 @@ export const trips = {
     overdue_other: "{{names}} were told that you haven't arrived. Answer to tell them you're fine.",
     probablyOverdue: "{{names}} may have been told that you haven't arrived.",
     extend: "I'm fine, add 15 min",
+    needHelp: 'I need help',
     offline: "Your answer is sent once you're connected.",
   },
   waiting: {
@@ -75,6 +76,7 @@ export const trips = {
     destination: 'Gets off at {{destination}}',
     notArrived: '{{name}} has not arrived',
     noAnswer: "She didn't answer when we asked if she's all right. Try calling her.",
+    callEmergency: "Can't reach her? Call {{number}}",
     battery: "Her phone's battery was at {{percent}}.",
     arrived: { title: '{{name}} has arrived', message: 'Her trip to {{destination}} is over.' },
     cancelled: {

@@ -35,13 +35,13 @@ export const common: Translation<typeof english> = {
   },
   age: {
     now: 'ابھی ابھی',
-    seconds: '{{count}} سیکنڈ پہلے',
-    minutes: '{{count}} منٹ پہلے',
-    hours: '{{count}} گھنٹے پہلے',
-    days_one: '{{count}} دن پہلے',
-    days_other: '{{count}} دن پہلے',
+    seconds: '{{count}}\u00A0سیکنڈ پہلے',
+    minutes: '{{count}}\u00A0منٹ پہلے',
+    hours: '{{count}}\u00A0گھنٹے پہلے',
+    days_one: '{{count}}\u00A0دن پہلے',
+    days_other: '{{count}}\u00A0دن پہلے',
   },
-  distance: { meters: '{{value}} میٹر', kilometers: '{{value}} کلومیٹر' },
+  distance: { meters: '{{value}}\u00A0میٹر', kilometers: '{{value}}\u00A0کلومیٹر' },
   date: '{{day}}\u00A0{{month}}',
   months: [
     'جنوری',
@@ -60,7 +60,10 @@ export const common: Translation<typeof english> = {
   list: { separator: '، ', pair: '{{first}}، {{second}}', lastPair: '{{first}} اور {{second}}' },
   inDanger: 'ابھی خطرے میں ہیں؟ {{number}} پر کال کریں',
   dialerFailed: 'اس ڈیوائس سے کال نہیں ہو سکتی۔ کسی فون سے {{number}} ملائیں۔',
-  retryAfter: { minutes: '{{count}} منٹ بعد کوشش کریں۔', hours: '{{count}} گھنٹے بعد کوشش کریں۔' },
+  retryAfter: {
+    minutes: '{{count}}\u00A0منٹ بعد کوشش کریں۔',
+    hours: '{{count}}\u00A0گھنٹے بعد کوشش کریں۔',
+  },
   refusedWrite: {
     addContact: 'آپ کی رابطے کی درخواست نہیں جا سکی۔',
     acceptContact: 'رابطے کی درخواست قبول نہیں ہو سکی۔',

@@ -13,6 +13,11 @@ export const contacts: Translation<typeof english> = {
   endsInDays_other: 'درخواست {{count}} دن میں ختم',
   endsInHours_one: 'درخواست {{count}} گھنٹے میں ختم',
   endsInHours_other: 'درخواست {{count}} گھنٹوں میں ختم',
+  invite: {
+    label: 'انہیں گل راہ کے بارے میں میسج کریں',
+    hint: 'درخواست دیکھنے کے لیے انہیں ایپ چاہیے',
+    text: 'میں نے آپ کو گل راہ (Gulrah) ایپ میں اپنا رابطہ بنایا ہے۔ اسی نمبر سے سائن ان کر کے درخواست قبول کر لیں تاکہ آپ کو میرے الرٹ ملیں۔',
+  },
   requestWaiting: 'ابھی نہیں گئی',
   changesWaiting_one: '{{count}} تبدیلی انتظار میں ہے۔ رابطہ بحال ہونے پر لاگو ہو گی۔',
   changesWaiting_other: '{{count}} تبدیلیاں انتظار میں ہیں۔ رابطہ بحال ہونے پر لاگو ہوں گی۔',

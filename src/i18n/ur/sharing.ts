@@ -9,7 +9,7 @@ export const sharing: Translation<typeof english> = {
     },
     blocked: {
       title: 'گل راہ کے لیے لوکیشن بند ہے',
-      instruction: 'سیٹنگز میں لوکیشن کھول کر اجازت دیں۔',
+      instruction: 'فون کی سیٹنگز میں لوکیشن کھول کر اجازت دیں۔',
     },
     servicesOff: {
       title: 'آپ کے فون کی لوکیشن بند ہے',
@@ -17,7 +17,7 @@ export const sharing: Translation<typeof english> = {
     },
     approximate: {
       title: 'آپ کی لوکیشن صرف اندازاً مل رہی ہے',
-      instruction: 'سیٹنگز میں لوکیشن کھول کر درست لوکیشن آن کریں۔',
+      instruction: 'فون کی سیٹنگز میں لوکیشن کھول کر درست لوکیشن آن کریں۔',
     },
     allow: 'لوکیشن کی اجازت دیں',
     openSettings: 'سیٹنگز کھولیں',
@@ -101,7 +101,7 @@ export const sharing: Translation<typeof english> = {
     accuracy: '{{distance}} کے اندر',
     accuracyUntil: '{{distance}} کے اندر · شیئرنگ {{time}} تک',
     call: '{{name}} کو کال',
-    callHer: 'انہیں کال',
+    callHer: 'کال کریں',
     openMaps: 'نقشے میں کھولیں',
     mapsFailed: 'اس فون میں نقشے کی کوئی ایپ نہیں۔',
   },

@@ -58,6 +58,7 @@ export const trips: Translation<typeof english> = {
     overdue_other: '{{names}} کو بتا دیا گیا ہے کہ آپ نہیں پہنچیں۔ جواب دے کر اپنی خیریت بتائیں۔',
     probablyOverdue: 'ہو سکتا ہے {{names}} کو بتا دیا گیا ہو کہ آپ نہیں پہنچیں۔',
     extend: 'میں ٹھیک ہوں، 15 منٹ بڑھائیں',
+    needHelp: 'مجھے مدد چاہیے',
     offline: 'انٹرنیٹ آتے ہی آپ کا جواب چلا جائے گا۔',
   },
   waiting: {
@@ -80,6 +81,7 @@ export const trips: Translation<typeof english> = {
     destination: '{{destination}} پر اتریں گی',
     notArrived: '{{name}} نہیں پہنچیں',
     noAnswer: 'ہم نے خیریت پوچھی مگر جواب نہیں آیا۔ انہیں کال کر کے دیکھیں۔',
+    callEmergency: 'رابطہ نہیں ہو رہا؟ {{number}} پر کال کریں',
     battery: 'ان کے فون کی بیٹری {{percent}} تھی۔',
     arrived: {
       title: '{{name}} پہنچ گئی ہیں',

@@ -35,20 +35,20 @@ it('formatDate takes the date at the offset', () => {
 
 it.each([
   [-30, 'just now'],
-  [8, '8 s ago'],
-  [60, '1 min ago'],
-  [3599, '59 min ago'],
-  [7200, '2 h ago'],
-  [86_400, '1 day ago'],
+  [8, '8\u00A0s ago'],
+  [60, '1\u00A0min ago'],
+  [3599, '59\u00A0min ago'],
+  [7200, '2\u00A0h ago'],
+  [86_400, '1\u00A0day ago'],
 ])('formatAge formats an age of %d s as "%s"', (ageS, expected) => {
   expect(formatAge(t, NOW_MS - ageS * 1000, NOW_MS)).toBe(expected);
 });
 
 it.each([
-  [12.4, '12 m'],
-  [213, '210 m'],
-  [996, '1 km'],
-  [1440, '1.4 km'],
+  [12.4, '12\u00A0m'],
+  [213, '210\u00A0m'],
+  [996, '1\u00A0km'],
+  [1440, '1.4\u00A0km'],
 ])('formatDistance formats %d m as "%s"', (distanceM, expected) => {
   expect(formatDistance(t, distanceM)).toBe(expected);
 });
@@ -71,8 +71,8 @@ it.each([
 
 describe('formatError', () => {
   it.each([
-    [20, 'Try again in 1 min.'],
-    [5400, 'Try again in 2 hours.'],
+    [20, 'Try again in 1\u00A0min.'],
+    [5400, 'Try again in 2\u00A0hours.'],
   ])('words a retry delay of %d s', (retryAfterS, expected) => {
     expect(formatError(t, new AppError('rate_limited', { retryAfterS }))).toContain(expected);
   });

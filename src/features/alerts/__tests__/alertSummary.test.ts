@@ -68,7 +68,7 @@ describe('listAlertStats', () => {
 
     const values = listAlertStats(t, alert, RAISED_AT_MS + 8_000).map(({ value }) => value);
 
-    expect(values).toEqual(['8 s ago', '12 m', '1 of 2']);
+    expect(values).toEqual(['8\u00A0s ago', '12\u00A0m', '1 of 2']);
   });
 });
 

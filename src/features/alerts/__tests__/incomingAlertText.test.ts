@@ -11,7 +11,7 @@ it("uses the stop's name in her language", () => {
 
 it.each([
   [14, 'At Nursery stop'],
-  [15, '15 m from Nursery stop'],
+  [15, '15\u00A0m from Nursery stop'],
 ])('words a distance of %i m as "%s"', (distanceM, expected) => {
   const stop = { name: 'Nursery', nameTranslations: {}, distanceM };
 
