@@ -170,3 +170,11 @@ describe('the prompt', () => {
     expect(queryPromptScreen()).not.toBeOnTheScreen();
   });
 });
+
+test('"I need help" on the prompt starts an alert', async () => {
+  await renderTrip(PROMPTED);
+
+  await pressButton('I need help');
+
+  expect(screen.getByRole('heading', { name: 'Sending your alert' })).toBeOnTheScreen();
+});

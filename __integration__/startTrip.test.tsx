@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { AMNA, createOwnCheckIn, HIRA } from '../dev/fakes/api/factories';
+import { createArrival, NURSERY } from '../dev/fakes/api/transitFactories';
 import { setConnected } from './support/actions';
 import { inMinutes, openNurseryStop, pressMarker } from './support/buses';
 import { pressButton, pressControl } from './support/interactions';
@@ -185,4 +186,16 @@ test('during a trip, Stop Detail leads back to it', async () => {
   await pressButton('See my trip');
 
   expect(queryTripHeading()).toBeOnTheScreen();
+});
+
+test('it offers a later bus when it is the first in its direction', async () => {
+  await openForm(({ api }) =>
+    api.data.transit.arrivals[NURSERY.id].splice(
+      3,
+      0,
+      createArrival(inMinutes(50), { destination: 'Malir' }),
+    ),
+  );
+
+  expect(screen.getByRole('radio', { name: /50 min/ })).toHaveTextContent(/Malir/);
 });

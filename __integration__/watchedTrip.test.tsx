@@ -1,6 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { createIncomingShare, createWatchedCheckIn } from '../dev/fakes/api/factories';
+import {
+  AMNA,
+  createIncomingAlert,
+  createIncomingShare,
+  createWatchedCheckIn,
+} from '../dev/fakes/api/factories';
 import { emitEvent } from './support/actions';
 import { pressButton } from './support/interactions';
 import { renderApp } from './support/renderApp';
@@ -54,4 +59,33 @@ test.each([
   await emitEvent(app, 'check-in:update');
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test('an overdue trip offers the emergency number', async () => {
+  const { device } = await openWatchedTrip({ status: 'overdue' });
+
+  await pressButton(/Call 15/);
+
+  expect(device.linking.openedLinks).toEqual([{ kind: 'dialer', phone: '15' }]);
+});
+
+test('"has arrived" is hidden while the rider has an open alert', async () => {
+  const app = await openWatchedTrip();
+  app.api.data.checkIns.watched[0].status = 'arrived';
+  await emitEvent(app, 'check-in:update');
+
+  await emitEvent(app, 'alert:new', createIncomingAlert());
+  await pressButton('Back');
+
+  expect(screen.getByRole('heading', { name: 'Amna' })).toBeOnTheScreen();
+  expect(screen.queryByText('Amna has arrived')).not.toBeOnTheScreen();
+});
+
+test('the trip disappears when the rider stops sharing with this watcher', async () => {
+  const app = await openWatchedTrip();
+  app.api.data.checkIns.watched = [];
+
+  await emitEvent(app, 'share:stopped', { sharerId: AMNA.userId });
+
+  expect(screen.queryByTestId('contact-trip')).not.toBeOnTheScreen();
 });

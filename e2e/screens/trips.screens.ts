@@ -43,8 +43,8 @@ test('starting a trip', async ({ createRider, openApp }) => {
   await pressButton(page, 'Not now');
   await captureOnceShown(page, 'She can see where you are', 'trips/home');
   await pressButton(page, 'End this trip');
-  await captureOnceShown(page, 'Keep watching', 'trips/end-confirmation');
-  await pressButton(page, 'Keep watching');
+  await captureOnceShown(page, 'Keep my trip on', 'trips/end-confirmation');
+  await pressButton(page, 'Keep my trip on');
 
   await updateDevice(page, { isAirplaneMode: true });
   await pressButton(page, 'Add 15 min');

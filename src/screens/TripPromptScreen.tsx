@@ -8,6 +8,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
+import { useRaiseAlert } from '@/features/alerts/useRaiseAlert';
 import { RouteBadge } from '@/features/buses/RouteBadge';
 import { isAnswerNeeded } from '@/features/trips/tripPhase';
 import { useOwnTrip } from '@/features/trips/useOwnTrip';
@@ -32,6 +33,7 @@ function TripPrompt({ state }: { state: OwnCheckInState }): ReactElement {
   const { checkIn, phase, waitingAnswer, isConnected } = trip;
   const { destination, formatCityTime } = useTripText(checkIn);
   const message = usePromptMessage(trip);
+  const raiseAlert = useRaiseAlert();
   const hasLargeText = useHasLargeText();
   const isShortScreen = useIsShortScreen();
   useGoBackWhen(phase === 'active');
@@ -45,7 +47,15 @@ function TripPrompt({ state }: { state: OwnCheckInState }): ReactElement {
       )}
     </>
   );
-  // With large text a notice would make the footer too tall to pin, and hide both answers.
+  const helpButton = (
+    <Button
+      label={t('trips.prompt.needHelp')}
+      variant="danger"
+      icon="alert-circle"
+      onPress={raiseAlert}
+    />
+  );
+  // With large text more than two answers would make the footer too tall to pin.
   const footer = (
     <>
       {!hasLargeText && notices}
@@ -63,6 +73,7 @@ function TripPrompt({ state }: { state: OwnCheckInState }): ReactElement {
         isDisabled={!canAnswer}
         onPress={trip.extend}
       />
+      {!hasLargeText && helpButton}
     </>
   );
 
@@ -75,6 +86,7 @@ function TripPrompt({ state }: { state: OwnCheckInState }): ReactElement {
         message={message}
         isCompact={hasLargeText}
       />
+      {hasLargeText && helpButton}
       {hasLargeText && notices}
       {!isShortScreen && (
         <RowGroup>

@@ -6,6 +6,9 @@ import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { RouteBadge } from '@/features/buses/RouteBadge';
 import { joinDetails } from '@/features/buses/useBusText';
+import { useDialer } from '@/hooks/useDialer';
+import { useEmergencyNumber } from '@/hooks/useEmergencyNumber';
+import { useIncomingAlerts } from '@/hooks/useIncomingAlerts';
 import type { WatchedCheckIn } from '@/services/api/types';
 
 import { useTripText } from './useTripText';
@@ -17,13 +20,24 @@ export function ContactTripCard({ userId }: { userId: string }): ReactElement | 
   return trip ? <TripSummary {...trip} /> : null;
 }
 
-function TripSummary({ checkIn, name }: { checkIn: WatchedCheckIn; name: string }): ReactElement {
+function TripSummary({
+  checkIn,
+  name,
+}: {
+  checkIn: WatchedCheckIn;
+  name: string;
+}): ReactElement | null {
   const { t } = useTranslation();
+  const openDialer = useDialer();
+  const emergencyNumber = useEmergencyNumber();
+  const { data: alerts = [] } = useIncomingAlerts();
   const { bus, destination, formatCityTime } = useTripText(checkIn);
   const { status, batteryLevel } = checkIn;
   const time = formatCityTime(checkIn.expectedArrivalAt);
 
   if (status === 'arrived' || status === 'cancelled') {
+    // "She has arrived" must not reassure anyone during her alert.
+    if (alerts.some(({ riderId }) => riderId === checkIn.riderId)) return null;
     return (
       <Notice
         tone={status === 'arrived' ? 'success' : 'neutral'}
@@ -48,6 +62,13 @@ function TripSummary({ checkIn, name }: { checkIn: WatchedCheckIn; name: string 
         />
       )}
       <RowGroup testID="contact-trip">
+        {status === 'overdue' && (
+          <Row
+            icon="shield-outline"
+            title={t('trips.contact.callEmergency', { number: emergencyNumber })}
+            onPress={() => openDialer(emergencyNumber)}
+          />
+        )}
         <Row
           leading={<RouteBadge name={checkIn.routeShortName} />}
           title={t('trips.contact.destination', { destination })}

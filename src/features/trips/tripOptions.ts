@@ -15,10 +15,22 @@ export function isBoardable(bus: UpcomingBus): bus is BoardableBus {
   return bus.run !== null;
 }
 
-/** The next three buses and her pick, which stays after it leaves: she may be on board by now. */
+function isSameDirection(first: UpcomingBus, second: UpcomingBus): boolean {
+  return first.routeId === second.routeId && first.destination === second.destination;
+}
+
+/**
+ * The next three buses, the first one in each other direction, and her pick, which stays after it
+ * leaves: she may be on board by now.
+ */
 export function listBusOptions(buses: BoardableBus[], pickedBus: BoardableBus): BusOption[] {
+  const isFirstInDirection = (bus: BoardableBus): boolean =>
+    buses.find((other) => isSameDirection(bus, other)) === bus;
   const options = buses
-    .filter(({ key }, index) => index < BUS_OPTION_COUNT || key === pickedBus.key)
+    .filter(
+      (bus, index) =>
+        index < BUS_OPTION_COUNT || isFirstInDirection(bus) || bus.key === pickedBus.key,
+    )
     .map((bus) => ({ bus, hasLeft: false }));
   const isPickListed = options.some(({ bus }) => bus.key === pickedBus.key);
   return isPickListed ? options : [{ bus: pickedBus, hasLeft: true }, ...options];

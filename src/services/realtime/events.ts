@@ -35,7 +35,11 @@ function storeOwnAlert({ store }: ServiceContext, alert: Alert): void {
 const handlers: Handlers = {
   'point:update': ({ queryClient }, { userId, point }) => storePoint(queryClient, userId, point),
   'share:started': ({ queryClient }) => refreshQueries(queryClient, queryKeys.incomingShares),
-  'share:stopped': ({ queryClient }, { sharerId }) => dropIncomingShare(queryClient, sharerId),
+  'share:stopped': ({ queryClient }, { sharerId }) => {
+    dropIncomingShare(queryClient, sharerId);
+    // It also ends her part in the sharer's trip check-in.
+    refreshQueries(queryClient, queryKeys.openCheckIns);
+  },
   'alert:new': (context, alert) => {
     storeIncomingAlert(context.queryClient, alert);
     // The event repeats when the rider raises the open alert again, and then opens it again.
