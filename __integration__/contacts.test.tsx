@@ -151,6 +151,16 @@ describe('a request', () => {
     expect(api.data.contacts[0].status).toBe('blocked');
   });
 
+  it('lets its sender text an invitation', async () => {
+    const { device } = await renderContacts([createRequest({ isIncoming: false })]);
+
+    await pressButton(/Text her about Gulrah/);
+
+    expect(device.linking.openedLinks).toMatchObject([
+      { kind: 'textMessage', phones: [AMNA.phone] },
+    ]);
+  });
+
   it('can be withdrawn by its sender', async () => {
     const { api } = await renderContacts([createRequest({ isIncoming: false })]);
 

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
-import { AMNA } from '../dev/fakes/api/factories';
+import { AMNA, createIncomingShare, HIRA } from '../dev/fakes/api/factories';
 import { setConnected } from './support/actions';
 import { pressMarker, renderAppWithBuses } from './support/buses';
-import { pressButton } from './support/interactions';
+import { getHeading, pressButton } from './support/interactions';
 import { renderApp } from './support/renderApp';
 import { HOUR_MS, MINUTE_MS } from './support/time';
 
@@ -100,4 +100,21 @@ test('an incoming contact request shows on Home and leads to Contacts', async ()
   await pressButton('1 person wants to connect');
 
   expect(screen.getByRole('heading', { name: 'Contacts' })).toBeOnTheScreen();
+});
+
+test("a contact's share leads to her map", async () => {
+  await renderApp({ arrange: ({ api }) => (api.data.incomingShares = [createIncomingShare()]) });
+
+  await pressButton('Amna is sharing her location');
+
+  expect(getHeading('Amna')).toBeOnTheScreen();
+});
+
+test('several shares lead to Contacts', async () => {
+  const shares = [createIncomingShare(), createIncomingShare({ sharerId: HIRA.userId })];
+  await renderApp({ arrange: ({ api }) => (api.data.incomingShares = shares) });
+
+  await pressButton('2 contacts are sharing their locations');
+
+  expect(getHeading('Contacts')).toBeOnTheScreen();
 });

@@ -80,6 +80,10 @@ test('Contact Map', async ({ createRider, openApp }) => {
 
   await getButton(page, 'Back').click();
   await captureScreen(page, 'sharing/contact-rows');
+
+  await page.getByRole('tab', { name: 'Home' }).click();
+  await expect(getButton(page, 'Amna is sharing her location')).toBeVisible();
+  await captureScreen(page, 'sharing/home-incoming');
 });
 
 test('Contact Map with a stale point', async ({ server, createRider, openApp }) => {

@@ -59,7 +59,8 @@ class Inbox:
     def add_message(self, **fields: Any) -> None:
         message = InboxMessage(**fields, sent_at=self.clock())
         self.messages.append(message)
-        print(f"{message.kind} to {message.recipient}: {message.text}", flush=True)
+        link = f" {message.link}" if message.kind == "authority" else ""
+        print(f"{message.kind} to {message.recipient}: {message.text}{link}", flush=True)
 
     async def list_messages(self, uow: UnitOfWork) -> list[InboxMessage]:
         """Return the messages, newest first."""

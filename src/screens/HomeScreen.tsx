@@ -10,6 +10,7 @@ import { NetworkView } from '@/features/buses/NetworkView';
 import { ContactRequestNotice } from '@/features/home/ContactRequestNotice';
 import { HomeMap } from '@/features/home/HomeMap';
 import { HomeStopList } from '@/features/home/HomeStopList';
+import { IncomingShareNotice } from '@/features/home/IncomingShareNotice';
 import { useHomeStops } from '@/features/home/useHomeStops';
 import { ReadinessPrompt } from '@/features/readiness/ReadinessPrompt';
 import { HomeHeader } from '@/features/sharing/HomeHeader';
@@ -37,6 +38,7 @@ export function HomeScreen(): ReactElement {
     <>
       <OpenAlertBanner />
       <WatchedTripNotices />
+      <IncomingShareNotice />
       <ContactRequestNotice />
       <ReadinessPrompt />
       <NetworkView isCompact query={networkQuery}>

@@ -129,7 +129,7 @@ export function createIncomingAlert(changes: Partial<IncomingAlert> = {}): Incom
     resolvedAt: null,
     acknowledgedAt: null,
     location: createPoint(),
-    nearestStop: { name: 'Nursery', nameTranslations: {}, distanceM: 40 },
+    nearestStop: { name: 'Nursery', nameTranslations: { ur: 'نرسری' }, distanceM: 40 },
     plannedBus: null,
     ...changes,
   };

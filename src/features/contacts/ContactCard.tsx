@@ -16,6 +16,7 @@ import {
   isUnsentRequest,
 } from '@/features/contacts/contactList';
 import { ContactShareRows } from '@/features/sharing/ContactShareRows';
+import { useExternalApps } from '@/hooks/useExternalApps';
 import { useOutbox } from '@/hooks/useOutbox';
 import { preventLineBreaks } from '@/lib/format';
 import type { ContactView } from '@/services/outbox/projections';
@@ -30,6 +31,7 @@ interface ContactCardProps {
 export function ContactCard({ contact, nowMs, onOpenOptions }: ContactCardProps): ReactElement {
   const { t } = useTranslation();
   const { enqueue } = useOutbox();
+  const { openTextMessage } = useExternalApps();
   const kind = getContactKind(contact);
   const name = getContactName(contact);
 
@@ -75,6 +77,13 @@ export function ContactCard({ contact, nowMs, onOpenOptions }: ContactCardProps)
         onPress={onOpenOptions}
       />
       {kind === 'accepted' && !contact.isWaiting && <ContactShareRows contact={contact} />}
+      {kind === 'outgoing' && !contact.isWaiting && (
+        <Row
+          title={t('contacts.invite.label')}
+          subtitle={t('contacts.invite.hint')}
+          onPress={() => openTextMessage([contact.phone], t('contacts.invite.text'))}
+        />
+      )}
       {kind === 'incoming' && (
         <View style={styles.answers}>
           <ButtonRow>

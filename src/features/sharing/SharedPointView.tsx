@@ -15,7 +15,6 @@ import type { AcceptedContact } from '@/features/sharing/useAcceptedContacts';
 import { ContactTripCard } from '@/features/trips/ContactTripCard';
 import { useConnectionStatus } from '@/hooks/useConnectionStatus';
 import { useExternalApps } from '@/hooks/useExternalApps';
-import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { useServerNow } from '@/hooks/useServerNow';
 import { formatAge, formatDistance, formatTime } from '@/lib/format';
 import type { IncomingShare, LocationPoint } from '@/services/api/types';
@@ -29,7 +28,6 @@ interface SharedPointViewProps {
 export function SharedPointView({ contact, share, point }: SharedPointViewProps): ReactElement {
   const { t } = useTranslation();
   const { openMaps } = useExternalApps();
-  const isNarrowScreen = useIsNarrowScreen();
   const nowMs = useServerNow();
   const isStale = isPointStale(point, nowMs);
   const isLive = useConnectionStatus() === 'online' && !isStale;
@@ -49,7 +47,6 @@ export function SharedPointView({ contact, share, point }: SharedPointViewProps)
             <Button
               label={t('sharing.map.openMaps')}
               variant="secondary"
-              icon={isNarrowScreen ? undefined : 'map-outline'}
               onPress={() => openMaps(point)}
             />
           </ButtonRow>
