@@ -64,7 +64,7 @@ test.each([
 test('an overdue trip offers the emergency number', async () => {
   const { device } = await openWatchedTrip({ status: 'overdue' });
 
-  await pressButton(/Call 15/);
+  await pressButton(/reach her/);
 
   expect(device.linking.openedLinks).toEqual([{ kind: 'dialer', phone: '15' }]);
 });

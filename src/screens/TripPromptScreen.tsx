@@ -84,7 +84,7 @@ function TripPrompt({ state }: { state: OwnCheckInState }): ReactElement {
         tone={phase === 'prompted' ? 'brand' : 'warning'}
         title={t('trips.prompt.title')}
         message={message}
-        isCompact={hasLargeText}
+        isCompact={hasLargeText || (isShortScreen && !isConnected)}
       />
       {hasLargeText && helpButton}
       {hasLargeText && notices}

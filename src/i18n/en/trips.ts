@@ -76,7 +76,7 @@ export const trips = {
     destination: 'Gets off at {{destination}}',
     notArrived: '{{name}} has not arrived',
     noAnswer: "She didn't answer when we asked if she's all right. Try calling her.",
-    callEmergency: "Can't reach her? Call {{number}}",
+    callEmergency: "Can't reach her? Call\u00A0{{number}}",
     battery: "Her phone's battery was at {{percent}}.",
     arrived: { title: '{{name}} has arrived', message: 'Her trip to {{destination}} is over.' },
     cancelled: {
