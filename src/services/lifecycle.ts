@@ -1,4 +1,4 @@
-import type { Unsubscribe } from '@/services/device/types';
+import type { CrashReporter, Unsubscribe } from '@/services/device/types';
 import { observeState, type AppStore, type RootState } from '@/store/store';
 
 export function combineUnsubscribes(unsubscribes: Unsubscribe[]): Unsubscribe {
@@ -40,4 +40,14 @@ export function onConnectivityRegained(store: AppStore, listener: () => void): U
     signals = readSignals(store.getState());
     if (signals.some((signal, index) => signal && !previousSignals[index])) listener();
   });
+}
+
+/** Runs commands one at a time, so that a slow one cannot outlive the one that undoes it. */
+export function createCommandQueue(
+  crashReporter: CrashReporter,
+): (command: () => Promise<void>) => void {
+  let pendingCommand = Promise.resolve();
+  return (command) => {
+    pendingCommand = pendingCommand.then(command).catch(crashReporter.captureError);
+  };
 }

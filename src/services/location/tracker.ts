@@ -1,7 +1,7 @@
 import { getI18n } from '@/i18n/i18n';
 import type { ServiceContext } from '@/services/context';
 import type { Unsubscribe } from '@/services/device/types';
-import { combineUnsubscribes, runWhile } from '@/services/lifecycle';
+import { combineUnsubscribes, createCommandQueue, runWhile } from '@/services/lifecycle';
 import { selectCanReadLocation } from '@/store/deviceSlice';
 import { observeState, type RootState } from '@/store/store';
 import { trackingStarted, trackingStopped } from '@/store/trackingSlice';
@@ -24,7 +24,7 @@ function selectBackgroundCommand(state: RootState): 'start' | 'keep' | 'stop' {
 /** Runs the foreground watcher and background updates while a share or an alert needs fixes. */
 export function startTracker(context: ServiceContext, position: PositionService): Unsubscribe {
   const { device, store } = context;
-  let pendingCommand = Promise.resolve();
+  const enqueueCommand = createCommandQueue(device.crashReporter);
 
   function updateTrackingState(): void {
     const isRequired = isTrackingRequired(context);
@@ -54,11 +54,6 @@ export function startTracker(context: ServiceContext, position: PositionService)
   return combineUnsubscribes([
     onAudienceChange(context, updateTrackingState),
     runWhile(store, selectIsTracking, startForegroundTracking),
-    // Commands run one at a time, so that a slow start cannot outlive the stop after it.
-    observeState(store, selectBackgroundCommand, () => {
-      pendingCommand = pendingCommand
-        .then(runBackgroundCommand)
-        .catch(device.crashReporter.captureError);
-    }),
+    observeState(store, selectBackgroundCommand, () => enqueueCommand(runBackgroundCommand)),
   ]);
 }

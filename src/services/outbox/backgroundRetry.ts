@@ -1,5 +1,6 @@
 import type { ServiceContext } from '@/services/context';
 import type { Unsubscribe } from '@/services/device/types';
+import { createCommandQueue } from '@/services/lifecycle';
 import { observeState, type RootState } from '@/store/store';
 
 import { selectHasSendableWrites } from './outbox';
@@ -12,13 +13,9 @@ function selectCommand(state: RootState): 'register' | 'keep' | 'unregister' {
 
 /** Keeps the system's retry task registered while writes wait. It needs no location permission. */
 export function startBackgroundRetry({ device, store }: ServiceContext): Unsubscribe {
-  let pendingCommand = Promise.resolve();
+  const enqueueCommand = createCommandQueue(device.crashReporter);
 
-  // Commands run one at a time, so that a slow unregister cannot undo the register after it.
   return observeState(store, selectCommand, (command) => {
-    if (command === 'keep') return;
-    pendingCommand = pendingCommand
-      .then(device.retryTask[command])
-      .catch(device.crashReporter.captureError);
+    if (command !== 'keep') enqueueCommand(device.retryTask[command]);
   });
 }
