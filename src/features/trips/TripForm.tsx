@@ -35,15 +35,20 @@ export function TripForm({ header, busChoices, city, bus, contacts }: TripFormPr
   const disclosure = useBackgroundDisclosure();
   const isStarted = useLeaveOnceStarted(disclosure);
   const isConnected = useConnectionStatus() === 'online';
-  const errorText = form.error ? formatError(t, form.error) : null;
 
   function renderProblem(): ReactNode {
     if (isStarted) return null;
     if (form.missingField) {
       return <Notice tone="danger" message={t(`trips.start.missing.${form.missingField}`)} />;
     }
-    if (errorText) {
-      return <Notice tone="danger" title={t('trips.start.failed')} message={errorText} />;
+    if (form.error) {
+      return (
+        <Notice
+          tone="danger"
+          title={t('trips.start.failed')}
+          message={formatError(t, form.error)}
+        />
+      );
     }
     return (
       !isConnected && <Notice icon="cloud-offline-outline" message={t('trips.start.offline')} />
