@@ -37,7 +37,7 @@ test("a stop's marker opens the stop", async () => {
 
   await pressMarker('ftc');
 
-  expect(screen.getByRole('heading', { name: 'FTC' })).toBeOnTheScreen();
+  expect(getHeading('FTC')).toBeOnTheScreen();
 });
 
 test('Alert is usable before any network response', async () => {
@@ -99,7 +99,7 @@ test('an incoming contact request shows on Home and leads to Contacts', async ()
 
   await pressButton('1 person wants to connect');
 
-  expect(screen.getByRole('heading', { name: 'Contacts' })).toBeOnTheScreen();
+  expect(getHeading('Contacts')).toBeOnTheScreen();
 });
 
 test("a contact's share leads to her map", async () => {

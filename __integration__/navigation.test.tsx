@@ -5,7 +5,7 @@ import { ContactMapScreen } from '@/screens/ContactMapScreen';
 import { IncomingAlertScreen } from '@/screens/IncomingAlertScreen';
 
 import { AMNA, createIncomingAlert } from '../dev/fakes/api/factories';
-import { getTab, openTab, pressButton } from './support/interactions';
+import { getHeading, getTab, openTab, pressButton } from './support/interactions';
 import { renderApp } from './support/renderApp';
 import { advanceTime, runAndSettle, SECOND_MS } from './support/time';
 
@@ -39,7 +39,7 @@ it('keeps Alert one tap away while a sheet is open', async () => {
   fireEvent.press(within(sheet).getByRole('button', { name: 'Alert' }));
   await advanceTime();
 
-  expect(screen.getByRole('heading', { name: 'Sending your alert' })).toBeOnTheScreen();
+  expect(getHeading('Sending your alert')).toBeOnTheScreen();
 });
 
 describe('an incoming alert', () => {

@@ -4,7 +4,7 @@ import { createOutgoingShare, createOwnCheckIn, HIRA } from '../dev/fakes/api/fa
 import { toIsoTime } from '../dev/fakes/api/route';
 import { emitEvent, raiseAlert, setConnected } from './support/actions';
 import { inMinutes } from './support/buses';
-import { openTab, pressButton } from './support/interactions';
+import { getHeading, openTab, pressButton } from './support/interactions';
 import { renderApp } from './support/renderApp';
 import { advanceTime, MINUTE_MS } from './support/time';
 
@@ -176,5 +176,5 @@ test('"I need help" on the prompt starts an alert', async () => {
 
   await pressButton('I need help');
 
-  expect(screen.getByRole('heading', { name: 'Sending your alert' })).toBeOnTheScreen();
+  expect(getHeading('Sending your alert')).toBeOnTheScreen();
 });

@@ -7,7 +7,7 @@ import {
   createPoint,
 } from '../dev/fakes/api/factories';
 import { emitEvent, setConnected } from './support/actions';
-import { openTab, pressButton, pressControl } from './support/interactions';
+import { getHeading, openTab, pressButton, pressControl } from './support/interactions';
 import { renderApp } from './support/renderApp';
 import { START_TIME_MS } from './support/startRuntime';
 import { advanceTime, HOUR_MS, MINUTE_MS } from './support/time';
@@ -137,7 +137,7 @@ describe("Home's header", () => {
   it('says who sees her', async () => {
     await renderSharing();
 
-    expect(screen.getByRole('heading', { name: 'Sharing with Amna' })).toBeOnTheScreen();
+    expect(getHeading('Sharing with Amna')).toBeOnTheScreen();
   });
 
   it('warns after 90 seconds without an acknowledged point', async () => {
@@ -220,7 +220,7 @@ describe('Contact Map', () => {
   it('waits for her first point', async () => {
     await renderContactMap({ point: null });
 
-    expect(screen.getByRole('heading', { name: 'Waiting for her location' })).toBeOnTheScreen();
+    expect(getHeading('Waiting for her location')).toBeOnTheScreen();
   });
 
   it('shows "Location not shared" when she stops', async () => {
@@ -228,7 +228,7 @@ describe('Contact Map', () => {
 
     await emitEvent(app, 'share:stopped', { sharerId: AMNA.userId });
 
-    expect(screen.getByRole('heading', { name: 'Location not shared' })).toBeOnTheScreen();
+    expect(getHeading('Location not shared')).toBeOnTheScreen();
   });
 
   it('does not claim "Location not shared" when the shares failed to load', async () => {

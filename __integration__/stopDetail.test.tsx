@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createArrival, createLiveArrival, NURSERY } from '../dev/fakes/api/transitFactories';
 import { inMinutes, openNurseryStop, pressMarker, renderAppWithBuses } from './support/buses';
-import { pressButton } from './support/interactions';
+import { getHeading, pressButton } from './support/interactions';
 import { START_TIME_MS } from './support/startRuntime';
 import { advanceTime, HOUR_MS, MINUTE_MS, runAndSettle, SECOND_MS } from './support/time';
 
@@ -132,7 +132,7 @@ test.each([
     Object.assign(api.data.transit, { arrivals: {}, hasServiceToday }),
   );
 
-  expect(screen.getByRole('heading', { name: expectedTitle })).toBeOnTheScreen();
+  expect(getHeading(expectedTitle)).toBeOnTheScreen();
 });
 
 test('a stop that has left the timetable says so', async () => {
@@ -160,7 +160,7 @@ test('offline, a late last bus is not reported as gone', async () => {
   await advanceTime(SECOND_MS);
 
   expect(screen.queryByText('No more buses today')).not.toBeOnTheScreen();
-  expect(screen.getByRole('heading', { name: "You're offline" })).toBeOnTheScreen();
+  expect(getHeading("You're offline")).toBeOnTheScreen();
 });
 
 test('it stays in its city when she moves to another', async () => {

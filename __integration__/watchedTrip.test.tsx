@@ -7,7 +7,7 @@ import {
   createWatchedCheckIn,
 } from '../dev/fakes/api/factories';
 import { emitEvent } from './support/actions';
-import { pressButton } from './support/interactions';
+import { getHeading, pressButton } from './support/interactions';
 import { renderApp } from './support/renderApp';
 
 async function openWatchedTrip(changes = {}) {
@@ -77,7 +77,7 @@ test('"has arrived" is hidden while the rider has an open alert', async () => {
   await emitEvent(app, 'alert:new', createIncomingAlert());
   await pressButton('Back');
 
-  expect(screen.getByRole('heading', { name: 'Amna' })).toBeOnTheScreen();
+  expect(getHeading('Amna')).toBeOnTheScreen();
   expect(screen.queryByText('Amna has arrived')).not.toBeOnTheScreen();
 });
 
